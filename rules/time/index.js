@@ -1,0 +1,3 @@
+export * from './calendar.js';
+export * from './clockText.js';
+export * from './durations.js';

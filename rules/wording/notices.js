@@ -1,0 +1,7 @@
+export const SAFETY_NOTICE =
+  'Grassline is a fishing guide, not a safety or navigation device. Check official forecasts and charts, and follow Florida’s fishing rules.';
+
+export const SEASON_NOTICE = 'Biting does not mean legal to keep.';
+
+export const STATE_RULES_URL = 'https://myfwc.com/fishing/saltwater/recreational/';
+export const RED_TIDE_URL = 'https://myfwc.com/research/redtide/statewide/';
