@@ -1,0 +1,3 @@
+export * from './bias.js';
+export * from './factors.js';
+export * from './window.js';

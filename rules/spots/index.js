@@ -1,0 +1,3 @@
+export * from './kinds.js';
+export * from './ranking.js';
+export * from './shelter.js';
