@@ -1,4 +1,4 @@
-// The phone's tests need Babel and React Native's presets, so they have a config of their own.
+// Tests of screens (.test.jsx) need Babel and React Native, so mobile/ has a config for those.
 const nodeProject = (name) => ({
   displayName: name,
   rootDir: name,
@@ -7,6 +7,6 @@ const nodeProject = (name) => ({
 });
 
 export default {
-  projects: ['rules', 'chart', 'backend', 'dev'].map(nodeProject),
+  projects: ['rules', 'chart', 'backend', 'mobile', 'dev'].map(nodeProject),
   testTimeout: 60_000,
 };
