@@ -1,3 +1,4 @@
+export * from './atlas.js';
 export * from './kinds.js';
 export * from './ranking.js';
 export * from './shelter.js';

@@ -1,0 +1,78 @@
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { useColorScheme } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import Onboarding from './app/onboarding/index.jsx';
+import CrashGuard from './components/ui/CrashGuard.jsx';
+import { FONT_FILES } from './config/fonts.js';
+import { PALETTES } from './config/theme.js';
+import { useLazyValue } from './hooks/useLazyValue.js';
+import { SchemeContext } from './hooks/useTheme.js';
+import { phoneStorage } from './services/device/phoneStorage.js';
+import { lazyValue } from './services/lazyValue.js';
+import { readPreferences, writePreferences } from './services/preferences.js';
+
+// Navigation, the store and the chart stay out of the way of the first paint.
+const mainModule = lazyValue(() => import('./app/main.jsx'));
+
+const LazyMain = (props) => {
+  const main = useLazyValue(mainModule);
+  return main && <main.default {...props} />;
+};
+
+/**
+ * The root of the app: onboarding on a first launch, and everything else after it.
+ *
+ * @param {object} props
+ * @param {string} [props.serverAddress]
+ * @param {import('./services/billing.js').Billing} [props.billing]
+ */
+const Shell = ({ serverAddress, billing }) => {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const [hasFonts, fontFailure] = useFonts(FONT_FILES);
+  const [preferences, setPreferences] = useState(null);
+  const [wantsAccount, setWantsAccount] = useState(false);
+
+  useEffect(() => {
+    readPreferences(phoneStorage).then(setPreferences);
+  }, []);
+
+  const remember = (changes) => {
+    const changed = { ...preferences, ...changes };
+    setPreferences(changed);
+    writePreferences(phoneStorage, changed);
+  };
+
+  const finishOnboarding = (choice) => {
+    setWantsAccount(choice === 'account');
+    remember({ isOnboarded: true });
+  };
+
+  const isReady = preferences !== null && (hasFonts || fontFailure !== null);
+  return (
+    <SchemeContext value={scheme}>
+      <SafeAreaProvider
+        initialMetrics={initialWindowMetrics}
+        style={{ backgroundColor: PALETTES[scheme].surface }}
+      >
+        <StatusBar style="auto" />
+        <CrashGuard>
+          {isReady && !preferences.isOnboarded && (
+            <Onboarding preferences={preferences} onChange={remember} onFinish={finishOnboarding} />
+          )}
+          {isReady && preferences.isOnboarded && (
+            <LazyMain
+              serverAddress={serverAddress}
+              billing={billing}
+              preferences={preferences}
+              wantsAccount={wantsAccount}
+            />
+          )}
+        </CrashGuard>
+      </SafeAreaProvider>
+    </SchemeContext>
+  );
+};
+
+export default Shell;

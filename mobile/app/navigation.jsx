@@ -1,0 +1,76 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createURL } from 'expo-linking';
+import { use } from 'react';
+import CrashGuard from '../components/ui/CrashGuard.jsx';
+import { PALETTES } from '../config/theme.js';
+import { SchemeContext } from '../hooks/useTheme.js';
+import { ACCOUNT_SCREENS } from './account/screens.js';
+import BadgeCelebration from './log/badge-celebration.jsx';
+import { LOG_SCREENS } from './log/screens.js';
+import { PLACE_SCREENS } from './places/screens.js';
+import Tabs, { TAB_PATHS } from './tabs/index.jsx';
+
+const Stack = createNativeStackNavigator();
+
+/** Each is `{ name, path, title, component }`. Paths stay clear of the API's, which shares the host. */
+const SCREENS = [...PLACE_SCREENS, ...LOG_SCREENS, ...ACCOUNT_SCREENS];
+
+const LINKING = {
+  prefixes: [createURL('/')],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: TAB_PATHS },
+      ...Object.fromEntries(SCREENS.map(({ name, path }) => [name, path])),
+    },
+  },
+};
+
+const themeFrom = (base, colors) => ({
+  ...base,
+  colors: { ...base.colors, background: colors.page, card: colors.surface, border: colors.rule },
+});
+const THEMES = {
+  light: themeFrom(DefaultTheme, PALETTES.light),
+  dark: themeFrom(DarkTheme, PALETTES.dark),
+};
+
+const PAGE_TITLE = {
+  formatter: (options, route) => `${options?.title ?? route?.name} · Grassline`,
+};
+
+const guardScreen = ({ children, navigation }) => (
+  <CrashGuard onLeave={navigation.canGoBack() ? navigation.goBack : undefined}>
+    {children}
+  </CrashGuard>
+);
+
+/** @param {{ wantsAccount: boolean }} props - whether onboarding ended with "Create account" */
+const Navigation = ({ wantsAccount }) => {
+  const navigation = useNavigationContainerRef();
+  return (
+    <NavigationContainer
+      ref={navigation}
+      linking={LINKING}
+      theme={THEMES[use(SchemeContext)]}
+      documentTitle={PAGE_TITLE}
+      onReady={() => wantsAccount && navigation.navigate('CreateAccount')}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
+        <Stack.Screen name="Tabs" component={Tabs} />
+        {SCREENS.map(({ name, title, component }) => (
+          <Stack.Screen key={name} name={name} component={component} options={{ title }} />
+        ))}
+      </Stack.Navigator>
+      <BadgeCelebration />
+    </NavigationContainer>
+  );
+};
+
+export default Navigation;

@@ -1,0 +1,2 @@
+export const forecastSlices = [];
+export const listenForForecasts = () => {};
