@@ -1,0 +1,109 @@
+import { contours } from 'd3-contour';
+import { blur2 } from 'd3-array';
+import { Refusal } from '../gazetteer/refusal.js';
+import {
+  CELL_COUNT,
+  COLUMNS,
+  cellAt,
+  columnOf,
+  gridPoint,
+  nearestCell,
+  paint,
+  rowOf,
+} from '../water/grid.js';
+import {
+  areaM2,
+  boxOf,
+  boxesMeet,
+  grow,
+  merge,
+  overlap,
+  perimeterM,
+  piecesOf,
+  subtract,
+  thinLine,
+  toPoint,
+} from '../water/shapes.js';
+
+// A named point can lie this far from the water that it names.
+const SNAP_M = 450;
+const OUTLINE_TOLERANCE_M = 6;
+const LEAST_AREA_M2 = 4000;
+const LEAST_WIDTH_M = 20;
+const LEAST_SHARE_OF_LARGEST = 0.15;
+
+/** The cell closest to a place that `suits`, or a refusal saying `what` is missing. */
+export const snap = (place, what, suits) => {
+  const cell = nearestCell(cellAt(toPoint(place)), SNAP_M, suits);
+  if (cell === undefined) throw new Refusal(`No ${what} within ${SNAP_M} m`);
+  return cell;
+};
+
+/** Removes every arm of a shape that is narrower than `widthM`. */
+export const withoutArms = (shape, widthM) =>
+  overlap(shape, grow(grow(shape, -widthM / 2), widthM / 2 + OUTLINE_TOLERANCE_M));
+
+/** Drops the scraps and slivers that cutting leaves, and refuses a shape that is nothing more. */
+export const withoutScraps = (shape) => {
+  const pieces = piecesOf(shape).filter(
+    (piece, _, [largest]) =>
+      areaM2(piece) >= Math.max(LEAST_AREA_M2, LEAST_SHARE_OF_LARGEST * areaM2(largest)) &&
+      (2 * areaM2(piece)) / perimeterM(piece[0]) >= LEAST_WIDTH_M,
+  );
+  if (pieces.length === 0) throw new Refusal('Too little water of its own');
+  return pieces.flat();
+};
+
+const windowAround = (cells, margin) => {
+  let [west, south, east, north] = [Infinity, Infinity, 0, 0];
+  for (const cell of cells) {
+    west = Math.min(west, columnOf(cell) - margin);
+    east = Math.max(east, columnOf(cell) + margin);
+    south = Math.min(south, rowOf(cell) - margin);
+    north = Math.max(north, rowOf(cell) + margin);
+  }
+  return { west, south, width: east - west + 1, height: north - south + 1 };
+};
+
+/**
+ * A smooth outline around cells. Only free water votes on where it runs, so it carries on under
+ * land and earlier spots, and subtracting those leaves no gap beside them.
+ */
+const trace = (cells, blurCells, isFree) => {
+  if (cells.length === 0) return [];
+  const { west, south, width, height } = windowAround(cells, Math.ceil(3 * blurCells) + 1);
+  const own = new Float32Array(width * height);
+  for (const cell of cells) own[(rowOf(cell) - south) * width + columnOf(cell) - west] = 1;
+  const free = own.map(
+    (isOwn, i) => isOwn || isFree((south + Math.floor(i / width)) * COLUMNS + west + (i % width)),
+  );
+  [own, free].forEach((data) => blur2({ data, width, height }, blurCells));
+  const share = own.map((votes, i) => votes / Math.max(free[i], 0.02));
+  const rings = contours().size([width, height]).contour(share, 0.5).coordinates.flat();
+  const toRing = (ring) => ring.map(([column, row]) => gridPoint(west + column, south + row));
+  return merge([rings.map((ring) => thinLine(toRing(ring.slice(1)), OUTLINE_TOLERANCE_M))]);
+};
+
+/** The water being shared out. Whatever one spot takes, no later spot on this board can have. */
+export const createBoard = (sea) => {
+  const takenCells = new Uint8Array(CELL_COUNT);
+  const taken = [];
+  const isFree = (cell) => sea.isWater(cell) && takenCells[cell] === 0;
+  const freePartOf = (shape) => {
+    if (shape.length === 0) return shape;
+    const box = boxOf(shape, 500);
+    const neighbours = taken.filter((other) => boxesMeet(box, other.box));
+    return subtract(shape, [...sea.landIn(box), ...neighbours.flatMap((other) => other.shape)]);
+  };
+
+  return {
+    sea,
+    isFree,
+    freePartOf,
+    outlineOf: (cells, blurCells) => freePartOf(trace(cells, blurCells, isFree)),
+    take(shape) {
+      taken.push({ shape, box: boxOf(shape) });
+      paint(takenCells, shape, 1);
+    },
+  };
+};

@@ -1,0 +1,58 @@
+import { regionAt } from '../gazetteer/regions.js';
+import { alongside, merge, piecesOf, areaM2, toGeometry, toPoint } from '../water/shapes.js';
+import { createBoard } from './board.js';
+import { cutBay, withPockets } from './enclosed.js';
+
+const LARGEST_BASIN_M2 = 1.5e6;
+const SCRAP_M2 = 1500;
+
+const OUTLINES = {
+  area: (board, { line }) => board.freePartOf(merge([[line.map(toPoint)]])),
+  band: (board, { line, reach_m: [reachM] }) =>
+    withPockets(board, board.freePartOf(alongside(line.map(toPoint), reachM)), LARGEST_BASIN_M2),
+  bay: cutBay,
+};
+
+/** The outline of each closed water that has one. */
+export const cutClosedWaters = (sea, closedWaters) => {
+  const board = createBoard(sea);
+  const outlineOf = (water) =>
+    piecesOf(OUTLINES[water.shape](board, water))
+      .filter((piece) => areaM2(piece) > SCRAP_M2)
+      .flat();
+  return new Map(
+    closedWaters.filter(({ shape }) => shape !== 'point').map((water) => [water, outlineOf(water)]),
+  );
+};
+
+export const isAlwaysClosed = ({ rule, from }) => rule === 'no_entry' && from === null;
+
+const dayText = (day) =>
+  new Date(`2000-${day}T00:00Z`).toLocaleDateString('en-US', {
+    month: 'long',
+    day: 'numeric',
+    timeZone: 'UTC',
+  });
+
+const seasonText = ({ from, to }) => from && `${dayText(from)} to ${dayText(to)}`;
+
+const PROHIBITIONS = {
+  no_entry: 'no entry',
+  no_entry_where_posted: 'keep out of the posted area',
+  no_stopping: 'no stopping or anchoring',
+  no_landing: 'no landing on its islands',
+};
+
+/** What a spot in or beside this closed water tells an angler. */
+export const cautionFor = (water) =>
+  `${water.name}: ${PROHIBITIONS[water.rule]}, ${seasonText(water) ?? 'all year'}.`;
+
+export const closedWaterFeature = (water, outline) => {
+  const { id, name, rule, summary, citation, lat, lon } = water;
+  const season = seasonText(water) ?? 'All year';
+  return {
+    type: 'Feature',
+    properties: { id, name, region: regionAt(water), rule, summary, season, citation, lat, lon },
+    geometry: outline ? toGeometry(outline) : { type: 'Point', coordinates: [lon, lat] },
+  };
+};

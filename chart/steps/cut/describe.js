@@ -1,0 +1,118 @@
+import { METERS_PER_MILE } from '@grassline/rules/geometry';
+import stations from '../../sources/stations.json' with { type: 'json' };
+import { Refusal } from '../gazetteer/refusal.js';
+import { regionAt } from '../gazetteer/regions.js';
+import { byId } from '../gazetteer/tables.js';
+import { createRoutes } from '../water/routes.js';
+import { toPosition } from '../water/shapes.js';
+import { cautionFor } from './closedWaters.js';
+import { facesGulf, fetchAround } from './exposure.js';
+import { speciesOf } from './species.js';
+
+const FARTHEST_ROUTE_M = 40 * METERS_PER_MILE;
+const FARTHEST_SECOND_RAMP_M = 10 * METERS_PER_MILE;
+const FARTHEST_PADDLE_M = 4 * METERS_PER_MILE;
+
+const WALKABLE_TYPES = ['bridge', 'pier', 'jetty', 'shoreline'];
+const BARRED_STATES = ['destroyed', 'closed', 'private', 'military'];
+
+const UNMEASURED = {
+  grass_pct: null,
+  grass_year: null,
+  grass_likely: false,
+  oyster_acres: null,
+  oyster_year: null,
+  depth_ft: null,
+  mangroves: null,
+  inside: [],
+  beside: [],
+};
+
+/** The nearest tide station, two ramps and a paddle launch, all by water. */
+const nearestByWater = (placesFrom, anchor) => {
+  const found = { station: [], ramp: [], paddle: [] };
+  const wants = {
+    station: () => found.station.length === 0,
+    ramp: (distanceM) => found.ramp.length < (distanceM <= FARTHEST_SECOND_RAMP_M ? 2 : 1),
+    paddle: (distanceM) => found.paddle.length === 0 && distanceM <= FARTHEST_PADDLE_M,
+  };
+  for (const { place, distanceM } of placesFrom(anchor, FARTHEST_ROUTE_M)) {
+    if (wants[place.kind](distanceM)) found[place.kind].push({ id: place.id, distanceM });
+    if (!Object.values(wants).some((isWanted) => isWanted(distanceM))) break;
+  }
+  if (found.station.length === 0) throw new Refusal('No tide station can be reached by water');
+
+  const launches = [...found.ramp, ...found.paddle]
+    .sort((a, b) => a.distanceM - b.distanceM)
+    .map(({ id, distanceM }) => ({
+      id,
+      miles: Math.ceil((10 * distanceM) / METERS_PER_MILE) / 10,
+    }));
+  return { stationId: found.station[0].id, launches };
+};
+
+const lookUp = (rows, file) => {
+  const index = byId(rows);
+  return (id) => {
+    if (!index.has(id)) throw new Refusal(`${file} has no row ${id}`);
+    return index.get(id);
+  };
+};
+
+/** @returns {(place: object, anchor: object) => object} the properties of a place's spot */
+export const createDescriber = (sea, gazetteer) => {
+  const [covers, accesses, statuses] = [gazetteer.cover, gazetteer.access, gazetteer.status].map(
+    byId,
+  );
+  const closedWater = lookUp(gazetteer.closedWaters, 'closed-waters.csv');
+  const accessRule = lookUp(gazetteer.accessRules, 'access-rules.csv');
+  const gauges = byId(gazetteer.gauges);
+  const placesFrom = createRoutes(sea, [
+    ...stations.map((station) => ({ ...station, ...gauges.get(station.id), kind: 'station' })),
+    ...gazetteer.launches,
+  ]);
+
+  const statusOf = (place) => {
+    const { state = 'open', note, reported } = statuses.get(place.id) ?? {};
+    return state === 'open' ? null : { state, note, reported };
+  };
+
+  const shoreOf = (place, status) => {
+    const { id, ...access } = accesses.get(place.id) ?? { kind: 'none' };
+    if (access.kind === 'none' || BARRED_STATES.includes(status?.state)) return null;
+    if (!WALKABLE_TYPES.includes(place.type))
+      throw new Refusal(`A ${place.type} cannot have shore access`);
+    return { ...access, rules: access.rules.map((rule) => accessRule(rule).text) };
+  };
+
+  return (place, anchor) => {
+    const { id, name, inside, beside, ...cover } = covers.get(place.id) ?? UNMEASURED;
+    const water = place.water ?? (facesGulf(sea, anchor, place.type) ? 'gulf' : 'bay');
+    const { stationId, launches } = nearestByWater(placesFrom, anchor);
+    const status = statusOf(place);
+    const shore = shoreOf(place, status);
+    const closure = inside.map(closedWater).find(({ from }) => from);
+
+    return {
+      id: place.id,
+      name: place.name,
+      type: place.type,
+      region: regionAt(place),
+      shore_access: shore !== null,
+      nearest_station_id: stationId,
+      species: speciesOf({ type: place.type, water, ...cover }),
+      ...toPosition(anchor),
+      water,
+      ...cover,
+      fetch_m: fetchAround(sea, anchor),
+      recommended: status === null || status.state === 'partly_closed',
+      closed_season: closure ? { from: closure.from, to: closure.to } : null,
+      status,
+      cautions: [place.caution, ...[...inside, ...beside].map(closedWater).map(cautionFor)].filter(
+        Boolean,
+      ),
+      shore,
+      launches,
+    };
+  };
+};

@@ -1,0 +1,53 @@
+import { Refusal } from '../gazetteer/refusal.js';
+import { CELL_M, cellAt, cellsIn, centreOf, nearestCell, spread } from '../water/grid.js';
+import { grow, perimeterM, toPoint } from '../water/shapes.js';
+import { snap, withoutArms, withoutScraps } from './board.js';
+
+// A stretch follows the shore through water this close to it, so it steps over a canal's mouth.
+const ALONG_SHORE_M = 2.3 * CELL_M;
+const KEY_SNAP_M = 160;
+const LONGEST_KEY_SHORE_M = 15_000;
+const SLIVER_M = 16;
+
+/** The land that a key's position is on, or just off. */
+export const islandOf = (sea, place) => {
+  const cell = nearestCell(cellAt(toPoint(place)), KEY_SNAP_M, sea.isLand);
+  return cell === undefined ? undefined : sea.islandAt(centreOf(cell));
+};
+
+// Only a creek's mouth and a park's bank run into narrow water; that keeps the rest out of canals.
+const mayHold = (board, cell, { shape }) =>
+  board.isFree(cell) && (shape === 'mouth' || shape === 'bank' || board.sea.isWide(cell));
+
+/** Where a strip starts from: all around a key, or else the shore nearest to its position. */
+export const stripSeeds = (board, place) => {
+  const isOwnShore = (cell) => board.sea.isShore(cell) && mayHold(board, cell, place);
+  const seedAt = (cell) => ({ cell, limitM: place.length_m / 2, owner: place });
+  if (place.shape !== 'key') return [seedAt(snap(place, 'free shore', isOwnShore))];
+
+  const island = islandOf(board.sea, place);
+  if (!island || perimeterM(island[0]) > LONGEST_KEY_SHORE_M) {
+    throw new Refusal('The coast has no small island here');
+  }
+  return cellsIn(grow(island, 1.5 * CELL_M))
+    .filter(isOwnShore)
+    .map(seedAt);
+};
+
+/** Neighbours share out the shore between them, and then the water off it. */
+export const shareStrips = (board, seeds) => {
+  const { sea } = board;
+  const stretches = spread(
+    seeds,
+    (cell, place) => sea.clearanceM(cell) <= ALONG_SHORE_M && mayHold(board, cell, place),
+  );
+  const shoreSeeds = [...stretches].flatMap(([place, cells]) =>
+    cells
+      .filter(sea.isShore)
+      .map((cell) => ({ cell, limitM: place.reach_m[0] - CELL_M, owner: place })),
+  );
+  return spread(shoreSeeds, (cell, place) => mayHold(board, cell, place));
+};
+
+export const cutStrip = (board, cells) =>
+  withoutScraps(withoutArms(board.outlineOf(cells, 1), SLIVER_M));

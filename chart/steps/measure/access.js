@@ -1,0 +1,165 @@
+import { least } from 'd3-array';
+import { distanceM } from '@grassline/rules/geometry';
+import { facesGulf } from '../cut/exposure.js';
+import { islandOf } from '../cut/strips.js';
+import { cellAt, centreOf, nearestCell } from '../water/grid.js';
+import { contains, gapM, middleOf, toPoint, toPosition, toShape } from '../water/shapes.js';
+import { fromRecord } from './records.js';
+import { positionOf } from './sources.js';
+
+const OSM = { source: 'OpenStreetMap', as_of: '2026' };
+const WALK_TO_WATER_M = 250;
+const SAME_SITE_M = 300;
+const BANKS_APART_M = 500;
+const BEACHES_APART_M = 1300;
+
+// Other launches are often a gap in the mangroves, with no bank to fish from.
+const PARK_OF_LAUNCH = /^.*? (Park|Beach|Causeway)( Park)?\b/;
+
+const readParks = (sources) =>
+  ['access/shore-access', 'access/osm-shore-access'].flatMap(sources.points).map((park) => ({
+    ...park,
+    ...fromRecord(park.id),
+    kind: park.kind.startsWith('beach') ? 'beach' : 'park',
+    restrooms: park.amenities.includes('restrooms') || null,
+    source: park.publisher.replace('OSM', OSM.source),
+    rank: (park.fishing_listed ? 4 : 1) + Math.min(2, park.amenities.length),
+  }));
+
+const middleOfBeach = (geometry) => {
+  if (geometry.type === 'Point') return positionOf(geometry.coordinates);
+  const corners = toShape(geometry).flat();
+  const middle = middleOf(corners);
+  return toPosition(least(corners, (corner) => gapM(corner, middle)));
+};
+
+// Parking is what tells a beach at the end of a road from one on a spoil island.
+const readBeaches = (sources) =>
+  sources
+    .features('access/osm-beaches')
+    .filter(
+      ({ properties: beach }) =>
+        beach.parking_nearby > 0 && !/private|customers/.test(beach.osm_access),
+    )
+    .map(({ properties: beach, geometry }) => ({
+      ...fromRecord(beach.id),
+      ...middleOfBeach(geometry),
+      name: beach.name ?? (beach.padus_access === 'Open' ? beach.padus_unit : null),
+      kind: 'beach',
+      parking: true,
+      restrooms: beach.toilets_nearby > 0 || null,
+      ...OSM,
+      rank: 2,
+    }))
+    .filter(({ name }) => name);
+
+const readPublicBeachLots = (sources) =>
+  sources
+    .points('access/osm-beach-parking')
+    .filter((lot) => lot.kind === 'parking' && (lot.access === 'yes' || lot.fee === 'yes'))
+    .map(({ id, lat, lon }) => ({
+      ...fromRecord(id),
+      lat,
+      lon,
+      kind: 'beach',
+      parking: true,
+      ...OSM,
+      rank: 0,
+    }));
+
+const parksOfLaunches = (launches) =>
+  launches
+    .filter(({ isGovernment, name }) => isGovernment && PARK_OF_LAUNCH.test(name))
+    .map((launch) => ({
+      ...launch,
+      ...fromRecord(`${launch.record}:bank`),
+      name: launch.name.match(PARK_OF_LAUNCH)[0],
+      kind: 'park',
+      rank: 2,
+    }));
+
+/**
+ * Every place where a source shows that the public can walk to the water, best evidence first.
+ * `waterside` is the water nearest to it.
+ */
+export const readEntrances = (sea, sources, launches) =>
+  [
+    ...readParks(sources),
+    ...readBeaches(sources),
+    ...parksOfLaunches(launches),
+    ...readPublicBeachLots(sources),
+  ]
+    .flatMap((entrance) => {
+      const cell = nearestCell(cellAt(toPoint(entrance)), WALK_TO_WATER_M, sea.isWide);
+      return cell === undefined ? [] : { ...entrance, waterside: centreOf(cell) };
+    })
+    .sort((a, b) => b.rank - a.rank);
+
+const accessBy = ({ name, kind, parking, restrooms, hours, source, as_of: asOf }) => ({
+  via: name,
+  kind,
+  parking,
+  restrooms,
+  hours,
+  source,
+  as_of: asOf,
+});
+
+/** A shoreline for each named entrance that has none close by. */
+export const proposeBanks = (sea, entrances, places) => {
+  const shorelines = places.filter(({ shape }) => shape === 'shore' || shape === 'bank');
+  return entrances
+    .filter(({ name }) => name)
+    .flatMap((entrance) => {
+      const { id, record, name, waterside, as_of: asOf } = entrance;
+      const isGulfBeach = facesGulf(sea, waterside, 'shoreline');
+      const shape = isGulfBeach ? 'shore' : 'bank';
+      const bank = {
+        id,
+        record,
+        name,
+        type: 'shoreline',
+        shape,
+        ...toPosition(waterside),
+        as_of: asOf,
+      };
+      const apartM = isGulfBeach ? BEACHES_APART_M : BANKS_APART_M;
+      if (shorelines.some((other) => distanceM(bank, other) < apartM)) return [];
+      shorelines.push(bank);
+      return bank;
+    });
+};
+
+const entranceTo = (sea, place, cut, entrances) => {
+  if (place.type === 'shoreline') {
+    const isOwn = ({ id }) => id === place.id;
+    return (
+      entrances.find(isOwn) ?? entrances.find(({ waterside }) => contains(cut.shape, waterside))
+    );
+  }
+  if (place.type !== 'jetty') return undefined;
+  // Rocks are reached from the side of the pass that they start on.
+  const isAtFoot = (entrance) =>
+    distanceM(place, entrance) <= BANKS_APART_M && islandOf(sea, place) === islandOf(sea, entrance);
+  return entrances.find(isAtFoot);
+};
+
+/** How to reach a place on foot, as a row of access.csv; undefined where no source shows a way. */
+export const findAccess = (sea, place, cut, entrances) => {
+  const entrance = entranceTo(sea, place, cut, entrances);
+  const access = place.access ?? (entrance && accessBy(entrance));
+  if (!access) return undefined;
+
+  const site =
+    place.type === 'bridge'
+      ? []
+      : entrances.filter((other) => distanceM(entrance ?? place, other) <= SAME_SITE_M);
+  const isRecorded = (amenity) => access[amenity] ?? (site.some((other) => other[amenity]) || null);
+  return {
+    id: place.id,
+    ...access,
+    via: entrance?.id === place.id ? place.name : (access.via ?? place.name),
+    parking: isRecorded('parking'),
+    restrooms: isRecorded('restrooms'),
+  };
+};

@@ -1,0 +1,73 @@
+import { greatest, least, max, median, mode, rollups } from 'd3-array';
+import { distanceM } from '@grassline/rules/geometry';
+import { cellAt } from '../water/grid.js';
+import { middleOf, toPoint, toPosition } from '../water/shapes.js';
+import { fromRecord } from './records.js';
+
+const SAME_SITE_M = 700;
+const NEAR_SHORE_M = 5556;
+const LOW_ACCURACY = 1;
+
+/** Deployments that a chain of short hops joins are one site. */
+const sitesOf = (deployments) => {
+  const unplaced = new Set(deployments);
+  const sites = [];
+  for (const first of unplaced) {
+    const site = new Set([first]);
+    for (const member of site) {
+      unplaced.delete(member);
+      unplaced.forEach((other) => distanceM(member, other) <= SAME_SITE_M && site.add(other));
+    }
+    sites.push([...site]);
+  }
+  return sites.sort((a, b) => b.length - a.length);
+};
+
+/** "Egmont Key Reef (Bay),#25" and "Port Manatee Site" name a site and then a pile on it. */
+const siteName = ({ Name: name }) =>
+  `${name
+    .split(/\s+(?:Reef|Site)|\s*[(,#]|\s+-|-\s/i)[0]
+    .replace(/\s+/g, ' ')
+    .trim()} Reef`;
+
+const materialsOf = (site) =>
+  rollups(
+    site,
+    ({ length }) => length,
+    ({ MatCat }) => MatCat,
+  )
+    .sort((a, b) => b[1] - a[1])
+    .map(([material], i) => (i === 0 ? material : material.toLowerCase()))
+    .join(', ');
+
+const toReef = (site) => {
+  const middle = toPosition(middleOf(site.map(toPoint)));
+  const { lat, lon } = least(site, (deployment) => distanceM(middle, deployment));
+  const oneEnd = greatest(site, (deployment) => distanceM(middle, deployment));
+  const otherEnd = greatest(site, (deployment) => distanceM(oneEnd, deployment));
+  const depthFt = median(site, ({ Depth }) => Depth || null);
+  return {
+    // Deployments are numbered as they are made, so new ones do not change a site's lowest.
+    ...fromRecord(`fwc-reef-${site.map(({ DeployID }) => DeployID).sort()[0]}`),
+    name: mode(site, siteName),
+    lat,
+    lon,
+    depth_ft: depthFt && Math.round(depthFt),
+    relief_ft: max(site, ({ Relief }) => Relief || null),
+    materials: materialsOf(site),
+    deployments: site.length,
+    last_deployed_year: max(site, ({ DDate }) => Math.floor(DDate / 10_000) || null),
+    source_updated: new Date(max(site, (row) => row.last_edited_date)).toISOString().slice(0, 10),
+    line: [...new Set([oneEnd, otherEnd])].map((end) => ({ lat: end.lat, lon: end.lon })),
+    isWellPlaced: site.some(({ LocAccuracy }) => LocAccuracy > LOW_ACCURACY),
+  };
+};
+
+export const readReefs = (sources) =>
+  sitesOf(sources.points('habitat/artificial-reefs')).map(toReef);
+
+/** Reefs within three nautical miles of land, unless the state doubts where they are. */
+export const proposeReefs = (sea, reefs) =>
+  reefs
+    .filter((reef) => reef.isWellPlaced && sea.clearanceM(cellAt(toPoint(reef))) <= NEAR_SHORE_M)
+    .map((reef) => ({ ...reef, type: 'reef', shape: 'reef', as_of: reef.source_updated }));

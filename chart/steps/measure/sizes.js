@@ -1,0 +1,107 @@
+import { least, max, min, range } from 'd3-array';
+import { snap } from '../cut/board.js';
+import { centreNear } from '../cut/enclosed.js';
+import { facesGulf } from '../cut/exposure.js';
+import { islandOf } from '../cut/strips.js';
+import { Refusal } from '../gazetteer/refusal.js';
+import { cellAt, centreOf } from '../water/grid.js';
+import { areaM2, middleOf, pointAlong, thinLine, toPosition } from '../water/shapes.js';
+
+export const STRIP_M = 130;
+export const STRETCH_M = 2500;
+
+const WIDEST_PASS_M = 2000;
+const LONGEST_HALF_PASS_M = 900;
+const PASS_STEP_M = 50;
+const SHARPEST_BEND_DEG = 40;
+
+const clamp = (value, lowest, highest) => Math.min(highest, Math.max(lowest, value));
+
+export const toTens = (value) => Math.round(value / 10) * 10;
+
+/** The shortest line from shore to shore through a point, across one of the given courses. */
+const narrowestCrossing = (sea, point, coursesDeg) => {
+  const crossings = coursesDeg.map((courseDeg) => {
+    const [leftM, rightM] = [-90, 90].map((turn) =>
+      sea.sightM(point, courseDeg + turn, WIDEST_PASS_M),
+    );
+    return {
+      courseDeg,
+      widthM: leftM + rightM,
+      middle: pointAlong(point, courseDeg + 90, (rightM - leftM) / 2),
+    };
+  });
+  return least(crossings, ({ widthM }) => widthM);
+};
+
+/** Follows mid-channel until the shores fall away. */
+const followChannel = (sea, start, turnDeg) => {
+  const crossings = [{ ...start, courseDeg: start.courseDeg + turnDeg }];
+  while (crossings.length * PASS_STEP_M < LONGEST_HALF_PASS_M) {
+    const { middle, courseDeg } = crossings.at(-1);
+    const ahead = pointAlong(middle, courseDeg, PASS_STEP_M);
+    const next = narrowestCrossing(
+      sea,
+      ahead,
+      range(courseDeg - SHARPEST_BEND_DEG, courseDeg + SHARPEST_BEND_DEG + 1, 10),
+    );
+    const throatM = min(crossings, ({ widthM }) => widthM);
+    if (!sea.isWater(cellAt(ahead)) || next.widthM >= Math.min(WIDEST_PASS_M, 1.4 * throatM + 160))
+      break;
+    crossings.push(next);
+  }
+  return crossings;
+};
+
+const sizePass = ({ sea }, place) => {
+  const crossingAt = (cell) => narrowestCrossing(sea, centreOf(cell), range(0, 180, 10));
+  const isBetweenShores = (cell) =>
+    sea.isWater(cell) && !sea.isShore(cell) && crossingAt(cell).widthM < WIDEST_PASS_M;
+  const start = crossingAt(snap(place, 'water between two shores', isBetweenShores));
+  const crossings = [...followChannel(sea, start, 180).reverse(), ...followChannel(sea, start, 0)];
+  const middles = crossings.map(({ middle }) => middle);
+  const evened = middles.map((_, i) => middleOf(middles.slice(Math.max(0, i - 1), i + 2)));
+  const reachM = toTens(0.6 * max(crossings, ({ widthM }) => widthM) + 60);
+  return {
+    ...toPosition(start.middle),
+    reach_m: [reachM],
+    line: thinLine(evened, reachM / 4).map(toPosition),
+  };
+};
+
+const sizeBay = (board, place) => {
+  const cell = snap(place, 'water', (near, awayM) => awayM <= STRIP_M && board.sea.isWater(near));
+  return {
+    reach_m: [toTens(clamp(4 * board.sea.clearanceM(centreNear(board, cell)) + 400, 500, 2200))],
+  };
+};
+
+const sizeKey = ({ sea }, place) => {
+  const island = islandOf(sea, place);
+  if (!island) throw new Refusal('The coast has no small island here');
+  const isGroup = /(Keys|Islands|Rocks)$/.test(place.name);
+  return {
+    length_m: isGroup ? 1200 : 0,
+    reach_m: [toTens(clamp(0.7 * Math.sqrt(areaM2(island)), 70, STRIP_M))],
+  };
+};
+
+const sizeShore = ({ sea }, place) => {
+  const isBeach = facesGulf(sea, centreOf(snap(place, 'open water', sea.isWide)), place.type);
+  return { length_m: isBeach ? STRETCH_M : 1600, reach_m: [STRIP_M] };
+};
+
+const SIZES = {
+  pass: sizePass,
+  bay: sizeBay,
+  key: sizeKey,
+  shore: sizeShore,
+  mouth: () => ({ length_m: 700, reach_m: [STRIP_M] }),
+  bank: () => ({ length_m: 500, reach_m: [90] }),
+  span: () => ({ reach_m: [60] }),
+  reef: () => ({ reach_m: [110] }),
+};
+
+/** A place with the figures that size it. One that has a reach already is left as it is. */
+export const withSize = (board, place) =>
+  place.reach_m.length > 0 ? place : { ...place, ...SIZES[place.shape]?.(board, place) };

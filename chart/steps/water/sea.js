@@ -1,0 +1,130 @@
+import { readFileSync } from 'node:fs';
+import Flatbush from 'flatbush';
+import {
+  CELL_COUNT,
+  CELL_M,
+  COLUMNS,
+  ROWS,
+  cellAt,
+  gridPoint,
+  nearestCell,
+  paint,
+} from './grid.js';
+import { boxOf, contains, cropTo, pointAlong, toShape } from './shapes.js';
+
+const LAND_FILE = new URL('../../sources/land.geojson', import.meta.url);
+
+const LAND = 0;
+const UNMEASURED = 60_000;
+const OPEN_GULF = 65_535;
+
+// No part of Tampa Bay or Charlotte Harbor is this far from land, so what lies beyond is the Gulf.
+const OPEN_GULF_UNITS = 7500;
+const BLOCK_CELLS = 50;
+const BORDER_CELLS = 2;
+
+// Water too narrow for a circle of this radius is a canal or a creek.
+const CANAL_CLEARANCE_M = 55;
+
+// Half of a 5 × 5 chamfer mask, which measures distance to within 2%.
+const CHAMFER = [
+  [0, 1],
+  [1, 0],
+  [1, 1],
+  [1, -1],
+  [1, 2],
+  [1, -2],
+  [2, 1],
+  [2, -1],
+];
+const CHAMFER_STEPS = Int32Array.from(CHAMFER, ([rows, columns]) => rows * COLUMNS + columns);
+const CHAMFER_M = Int32Array.from(CHAMFER, (step) => Math.round(Math.hypot(...step) * CELL_M));
+
+export const indexBoxes = (boxes) => {
+  const index = new Flatbush(boxes.length);
+  boxes.forEach((box) => index.add(...box));
+  index.finish();
+  return index;
+};
+
+export const readIslands = () =>
+  JSON.parse(readFileSync(LAND_FILE, 'utf8')).features.map(({ geometry }) => toShape(geometry));
+
+/** The runs of cells that lie near any coast, in order. The rest of the grid is never looked at. */
+const coastalRuns = (islands) => {
+  const corners = indexBoxes(islands.flat(2).map(({ x, y }) => [x, y, x, y]));
+  const runs = [];
+  for (let south = BORDER_CELLS; south < ROWS; south += BLOCK_CELLS) {
+    for (let west = BORDER_CELLS; west < COLUMNS; west += BLOCK_CELLS) {
+      const { x, y } = gridPoint(west + BLOCK_CELLS / 2, south + BLOCK_CELLS / 2);
+      if (corners.neighbors(x, y, 1, OPEN_GULF_UNITS).length === 0) continue;
+      const east = Math.min(west + BLOCK_CELLS, COLUMNS - BORDER_CELLS);
+      for (let row = south; row < Math.min(south + BLOCK_CELLS, ROWS - BORDER_CELLS); row++) {
+        runs.push([row * COLUMNS + west, row * COLUMNS + east]);
+      }
+    }
+  }
+  return runs.sort((a, b) => a[0] - b[0]);
+};
+
+const measureClearance = (islands) => {
+  const clearance = new Uint16Array(CELL_COUNT).fill(OPEN_GULF);
+  const runs = coastalRuns(islands);
+  runs.forEach(([first, end]) => clearance.fill(UNMEASURED, first, end));
+  islands.forEach((island) => paint(clearance, island, LAND));
+
+  const relax = (cell, direction) => {
+    let least = clearance[cell];
+    if (least === LAND) return;
+    for (let i = 0; i < CHAMFER_STEPS.length; i++) {
+      least = Math.min(least, clearance[cell - direction * CHAMFER_STEPS[i]] + CHAMFER_M[i]);
+    }
+    clearance[cell] = least;
+  };
+  for (const [first, end] of runs) for (let cell = first; cell < end; cell++) relax(cell, 1);
+  for (const [first, end] of runs.reverse()) {
+    for (let cell = end - 1; cell >= first; cell--) relax(cell, -1);
+  }
+  return clearance;
+};
+
+/** The committed coast, both as outlines and as each cell's distance from land. */
+export const loadSea = () => {
+  const islands = readIslands();
+  const index = indexBoxes(islands.map((island) => boxOf(island)));
+  const islandsIn = (box) =>
+    index
+      .search(...box)
+      .sort((a, b) => a - b)
+      .map((i) => islands[i]);
+  const clearance = measureClearance(islands);
+  const isWater = (cell) => clearance[cell] > LAND && clearance[cell] < OPEN_GULF;
+  const coversFrom = (cell, awayM) =>
+    clearance[cell] >= CANAL_CLEARANCE_M && awayM < clearance[cell] + CELL_M / 2;
+
+  return {
+    /** Inshore water: neither land nor the open Gulf. */
+    isWater,
+    isLand: (cell) => clearance[cell] === LAND,
+    /** Water that touches land. */
+    isShore: (cell) => clearance[cell] > LAND && clearance[cell] < 1.5 * CELL_M,
+    /** Water that is no canal or creek. */
+    isWide: (cell) =>
+      isWater(cell) && nearestCell(cell, CANAL_CLEARANCE_M + CELL_M / 2, coversFrom) !== undefined,
+    clearanceM: (cell) => clearance[cell],
+    landIn: (box) => cropTo(islandsIn(box).flat(), box),
+    islandAt: (point) => islandsIn(boxOf([[point]])).find((island) => contains(island, point)),
+
+    /** How far it is to land on a heading: `limitM` at most, and Infinity into the open Gulf. */
+    sightM(from, headingDeg, limitM) {
+      let awayM = 0;
+      while (awayM < limitM) {
+        const clearM = clearance[cellAt(pointAlong(from, headingDeg, awayM))] ?? OPEN_GULF;
+        if (clearM === LAND) return awayM;
+        if (clearM === OPEN_GULF) return Infinity;
+        awayM += Math.max(CELL_M / 2, 0.9 * clearM - 1.5 * CELL_M);
+      }
+      return limitM;
+    },
+  };
+};
