@@ -1,2 +1,3 @@
 export const forecastSlices = [];
 export const listenForForecasts = () => {};
+export const forecastMiddleware = [];
