@@ -32,6 +32,8 @@ export const createStorage = (device) => {
       keys,
       /** @returns {Promise<any>} null when nothing is stored */
       read,
+      /** Many at once as `[key, text]`, unparsed so that one damaged record need not hide the rest. */
+      readTexts: async (wanted) => (wanted.length > 0 ? device.multiGet(wanted) : []),
       write: (key, value) => writeMany([[key, value]]),
       writeMany,
       remove: (key) => removeMany([key]),

@@ -1,5 +1,5 @@
 import { combineSlices, configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
-import { forecastSlices, listenForForecasts } from './forecast/index.js';
+import { forecastMiddleware, forecastSlices, listenForForecasts } from './forecast/index.js';
 import { lifecycleSlice, startingLifecycle } from './lifecycle.js';
 import { listenForLogbook, logbookSlices } from './logbook/index.js';
 import { listenForPreferences, preferencesSlice } from './preferences.js';
@@ -36,6 +36,8 @@ export const createStore = ({ services, preferences }) => {
         // These development checks walk the whole state, log and forecasts, on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).prepend(listeners.middleware),
+      })
+        .prepend(listeners.middleware)
+        .concat(forecastMiddleware),
   });
 };
