@@ -11,6 +11,7 @@ import {
   slotStartOf,
 } from '@grassline/rules/time';
 import { formatFeet, roundTo } from '@grassline/rules/wording';
+import { withZone } from '../../services/device/zone.js';
 
 export const LINE_PT = 13;
 const AXIS_PT = 20;
@@ -37,7 +38,7 @@ const nightsBetween = (station, startMs, endMs) => {
     .filter((span) => span.isNight && span.startMs < span.endMs);
 };
 
-/** Round hours, as many as fit. Midnight is named by the day that it begins. */
+/** Round hours, as many as fit. Midnight is named by the day that it begins; noon has the zone. */
 const ticksBetween = (startMs, endMs, widthPt) => {
   const hourPt = (widthPt * HOUR_MS) / (endMs - startMs);
   const everyHours = [3, 6, 12].find((hours) => hours * hourPt >= LABEL_WIDTH_PT) ?? 24;
@@ -46,7 +47,7 @@ const ticksBetween = (startMs, endMs, widthPt) => {
     const { hour } = coastTime(atMs);
     if (hour % everyHours !== 0) continue;
     const text = hour === 0 ? formatDate(dateOf(atMs), 'shortWeekday') : formatHour(atMs);
-    ticks.push({ atMs, text });
+    ticks.push({ atMs, text: hour === 12 ? withZone(text, atMs) : text });
   }
   return ticks;
 };

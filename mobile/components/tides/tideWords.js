@@ -1,12 +1,11 @@
-import { formatClock } from '@grassline/rules/time';
 import { formatFeet, TIDE_PHASE_NAMES } from '@grassline/rules/wording';
-import { withZone } from '../../services/device/zone.js';
+import { describeTime } from '../today/timeWords.js';
 
 export const TURN_NAMES = { high: 'High', low: 'Low' };
 
 /** `Low −0.5 ft at 9:29 AM` */
 export const describeTurn = ({ kind, heightFt, atMs }) =>
-  `${TURN_NAMES[kind]} ${formatFeet(heightFt)} at ${withZone(formatClock(atMs), atMs)}`;
+  `${TURN_NAMES[kind]} ${formatFeet(heightFt)} at ${describeTime(atMs)}`;
 
 /** `0.1 ft, falling` */
 export const describeTide = ({ heightFt, phase }) =>

@@ -1,3 +1,15 @@
-export const forecastSlices = [];
-export const listenForForecasts = () => {};
-export const forecastMiddleware = [];
+import { forecastApi } from './api.js';
+import { choiceSlice } from './choice.js';
+
+export { forecastApi, selectViewer } from './api.js';
+export {
+  dateChosen,
+  sameHourOn,
+  selectChosenDate,
+  selectChosenSlotMs,
+  slotChosen,
+} from './choice.js';
+export { listenForForecasts, refreshForecasts } from './upkeep.js';
+
+export const forecastSlices = [choiceSlice, forecastApi];
+export const forecastMiddleware = [forecastApi.middleware];

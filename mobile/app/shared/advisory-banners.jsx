@@ -1,0 +1,97 @@
+import { ADVISORIES_UNAVAILABLE, advisoryTiming } from '@grassline/rules/advisories';
+import { Fragment, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { joinFacts } from '../../components/places/spotWords.js';
+import AdvisoryText from '../../components/today/AdvisoryText.jsx';
+import Icon from '../../components/ui/Icon.jsx';
+import Notice from '../../components/ui/Notice.jsx';
+import Sheet from '../../components/ui/Sheet.jsx';
+import Tag from '../../components/ui/Tag.jsx';
+import Type from '../../components/ui/Type.jsx';
+import { SPACE } from '../../config/theme.js';
+import { useAdvisories } from '../../hooks/useAdvisories.js';
+import { withZone } from '../../services/device/zone.js';
+import { selectNowMs } from '../../store/lifecycle.js';
+
+const Banner = ({ advisory, isSample, othersCount = 0, onPress }) => {
+  const nowMs = useSelector(selectNowMs);
+  return (
+    <Notice
+      kind={advisory.event.endsWith('Warning') ? 'error' : 'warning'}
+      icon="warning-outline"
+      lead={advisory.event}
+      text={joinFacts([
+        withZone(advisoryTiming(advisory, nowMs), nowMs),
+        othersCount > 0 && `${othersCount} more`,
+        isSample && 'Sample',
+      ])}
+      onPress={onPress}
+    />
+  );
+};
+
+const QuietLine = ({ isChecked, isSample, style }) => (
+  <View style={[styles.quiet, style]}>
+    <Icon name="flag-outline" size={16} tone="muted" />
+    <Type variant="detail" tone="muted" style={styles.quietWords}>
+      {isChecked ? 'No advisories in effect' : 'Checking for advisories…'}
+    </Type>
+    {isChecked && isSample && <Tag label="Sample" />}
+  </View>
+);
+
+/**
+ * A region's marine advisories, the most severe first. Each opens to its full text.
+ *
+ * @param {object} props
+ * @param {string} props.region
+ * @param {boolean} [props.isCompact] - one banner for them all, and nothing when there are none
+ */
+const AdvisoryBanners = ({ region, isCompact = false, style }) => {
+  const { advisories, status, isSample } = useAdvisories(region);
+  const [opened, setOpened] = useState([]);
+
+  if (advisories.length === 0 && status !== 'unavailable') {
+    if (isCompact) return null;
+    return <QuietLine isChecked={status === 'checked'} isSample={isSample} style={style} />;
+  }
+
+  const shown = isCompact ? advisories.slice(0, 1) : advisories;
+  return (
+    <View style={[styles.banners, style]}>
+      {shown.map((advisory) => (
+        <Banner
+          key={advisory.id}
+          advisory={advisory}
+          isSample={isSample}
+          othersCount={advisories.length - shown.length}
+          onPress={() => setOpened(isCompact ? advisories : [advisory])}
+        />
+      ))}
+      {status === 'unavailable' && (
+        <Notice kind="warning" icon="cloud-offline-outline" lead={ADVISORIES_UNAVAILABLE} />
+      )}
+      <Sheet
+        isOpen={opened.length > 0}
+        title={opened.length > 1 ? 'Advisories' : 'Advisory'}
+        onClose={() => setOpened([])}
+      >
+        {opened.map((advisory) => (
+          <Fragment key={advisory.id}>
+            <Banner advisory={advisory} isSample={isSample} />
+            <AdvisoryText advisory={advisory} />
+          </Fragment>
+        ))}
+      </Sheet>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  banners: { gap: SPACE.sm },
+  quiet: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 22 },
+  quietWords: { flexShrink: 1 },
+});
+
+export default AdvisoryBanners;

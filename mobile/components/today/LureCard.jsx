@@ -1,0 +1,14 @@
+import { speciesName } from '@grassline/rules/species';
+import Card from '../ui/Card.jsx';
+import ListRow from '../ui/ListRow.jsx';
+
+/** @param {{ lureAdvice: { species: string, advice: string }[] }} props */
+const LureCard = ({ lureAdvice }) => (
+  <Card title="What to throw">
+    {lureAdvice.map(({ species, advice }) => (
+      <ListRow key={species} icon="fish-outline" title={speciesName(species)} detail={advice} />
+    ))}
+  </Card>
+);
+
+export default LureCard;
