@@ -1,0 +1,71 @@
+import { DataTypes } from 'sequelize';
+
+const { BOOLEAN, DATE, INTEGER, TEXT, UUID, UUIDV4 } = DataTypes;
+
+const randomId = () => ({ type: UUID, defaultValue: UUIDV4, primaryKey: true });
+const textId = () => ({ type: TEXT, primaryKey: true });
+const counter = () => ({ type: INTEGER, defaultValue: 0 });
+
+export default (database) => {
+  database.define(
+    'User',
+    {
+      id: randomId(),
+      email: TEXT,
+      email_proven_at: DATE,
+      password_hash: TEXT,
+      region: TEXT,
+      created_at: DATE,
+      trial_ends_at: DATE,
+      pro_expires_at: DATE,
+      log_revision: counter(),
+    },
+    { tableName: 'users' },
+  );
+
+  database.define(
+    'Session',
+    {
+      id: randomId(),
+      user_id: UUID,
+      opened_by: TEXT,
+      generation: counter(),
+      created_at: DATE,
+      expires_at: DATE,
+    },
+    { tableName: 'sessions' },
+  );
+
+  database.define(
+    'Purchase',
+    {
+      id: textId(),
+      user_id: UUID,
+      proof: TEXT,
+      expires_at: DATE,
+      is_refunded: BOOLEAN,
+      as_of: DATE,
+    },
+    { tableName: 'purchases' },
+  );
+
+  database.define(
+    'MailCode',
+    {
+      link_digest: textId(),
+      code_digest: TEXT,
+      email: TEXT,
+      purpose: TEXT,
+      region: TEXT,
+      tries: counter(),
+      expires_at: DATE,
+    },
+    { tableName: 'mail_codes' },
+  );
+
+  database.define(
+    'RateCounter',
+    { key: textId(), hits: counter(), expires_at: DATE },
+    { tableName: 'rate_counters' },
+  );
+};
