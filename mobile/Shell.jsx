@@ -1,6 +1,6 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import Onboarding from './app/onboarding/index.jsx';
@@ -8,10 +8,9 @@ import CrashGuard from './components/ui/CrashGuard.jsx';
 import { FONT_FILES } from './config/fonts.js';
 import { PALETTES } from './config/theme.js';
 import { useLazyValue } from './hooks/useLazyValue.js';
+import { useStoredPreferences } from './hooks/useStoredPreferences.js';
 import { SchemeContext } from './hooks/useTheme.js';
-import { phoneStorage } from './services/device/phoneStorage.js';
 import { lazyValue } from './services/lazyValue.js';
-import { readPreferences, writePreferences } from './services/preferences.js';
 
 // Navigation, the store and the chart stay out of the way of the first paint.
 const mainModule = lazyValue(() => import('./app/main.jsx'));
@@ -31,18 +30,8 @@ const LazyMain = (props) => {
 const Shell = ({ serverAddress, billing }) => {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [hasFonts, fontFailure] = useFonts(FONT_FILES);
-  const [preferences, setPreferences] = useState(null);
+  const [preferences, remember] = useStoredPreferences();
   const [wantsAccount, setWantsAccount] = useState(false);
-
-  useEffect(() => {
-    readPreferences(phoneStorage).then(setPreferences);
-  }, []);
-
-  const remember = (changes) => {
-    const changed = { ...preferences, ...changes };
-    setPreferences(changed);
-    writePreferences(phoneStorage, changed);
-  };
 
   const finishOnboarding = (choice) => {
     setWantsAccount(choice === 'account');

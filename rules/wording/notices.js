@@ -1,5 +1,5 @@
 export const SAFETY_NOTICE =
-  'Grassline is a fishing guide, not a safety or navigation device. Check official forecasts and charts, and follow Florida’s fishing rules.';
+  'Grassline is a guide, not a safety or navigation device. Check official forecasts, and follow state rules.';
 
 export const SEASON_NOTICE = 'Biting does not mean legal to keep.';
 

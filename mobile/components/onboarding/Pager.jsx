@@ -1,0 +1,60 @@
+import { useDeferredValue, useImperativeHandle, useRef } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+/**
+ * Panels side by side that swipe. Each scrolls by itself when large text makes it tall.
+ *
+ * @param {object} props
+ * @param {React.ReactNode[]} props.panels
+ * @param {number} props.index - the panel in view
+ * @param {(index: number) => void} props.onIndexChange
+ * @param {React.Ref<{ slideTo: (index: number) => void }>} props.ref
+ */
+const Pager = ({ panels, index, widthPt, onIndexChange, ref }) => {
+  const track = useRef(null);
+  // The panels out of view wait until the first one is painted.
+  const drawsAll = useDeferredValue(true, false);
+
+  const moveTo = (panel, animated) => track.current.scrollTo({ x: panel * widthPt, animated });
+  useImperativeHandle(ref, () => ({ slideTo: (panel) => moveTo(panel, true) }));
+
+  const followSwipe = ({ nativeEvent }) => {
+    const nearest = Math.round(nativeEvent.contentOffset.x / widthPt);
+    if (nearest !== index && panels[nearest]) onIndexChange(nearest);
+  };
+
+  return (
+    <ScrollView
+      // A new width starts afresh at the panel in view.
+      key={widthPt}
+      ref={track}
+      horizontal
+      pagingEnabled
+      bounces={false}
+      showsHorizontalScrollIndicator={false}
+      scrollEventThrottle={16}
+      onScroll={followSwipe}
+      onContentSizeChange={() => moveTo(index, false)}
+    >
+      {panels.map((panel, i) => (
+        <ScrollView
+          key={i}
+          aria-hidden={i !== index}
+          inert={i !== index}
+          tabIndex={0}
+          alwaysBounceVertical={false}
+          style={{ width: widthPt }}
+          contentContainerStyle={styles.panel}
+        >
+          {(drawsAll || i === index) && panel}
+        </ScrollView>
+      ))}
+    </ScrollView>
+  );
+};
+
+const styles = StyleSheet.create({
+  panel: { flexGrow: 1 },
+});
+
+export default Pager;
