@@ -1,0 +1,62 @@
+import { greatest, groups, sum } from 'd3-array';
+import { readHabitatLayer } from '../habitat/layers.js';
+import { fromCoordinates, middleOf, toShape } from '../water/shapes.js';
+import { cutTileSet, toPlane } from './tileSet.js';
+
+const OYSTER_CELL_M = 250;
+
+const hasOutline = ({ geometry }) => geometry.type !== 'Point';
+
+const cutOutlines = (features) =>
+  cutTileSet(
+    features.filter(hasOutline).flatMap(({ geometry }) => toPlane(toShape(geometry))),
+    { overlaps: false },
+  );
+
+const middleOfBed = (bed) => {
+  const { geometry } = bed;
+  const shape = hasOutline(bed) ? toShape(geometry) : [[fromCoordinates(geometry.coordinates)]];
+  return middleOf(toPlane(shape)[0]);
+};
+
+/** Most beds are too small to see, so neighbours share a mark: `[x, y, acres]`, largest first. */
+const oysterMarks = (features) =>
+  groups(
+    features.map((bed) => ({ ...middleOfBed(bed), acres: bed.properties.acres })),
+    ({ x, y }) => `${Math.floor(x / OYSTER_CELL_M)} ${Math.floor(y / OYSTER_CELL_M)}`,
+  )
+    .map(([, beds]) => {
+      const { x, y } = greatest(beds, (bed) => bed.acres);
+      return [x, y, Number(sum(beds, (bed) => bed.acres).toFixed(1))];
+    })
+    .sort((a, b) => b[2] - a[2]);
+
+const reefSite = ({ properties: { kind, ...site }, geometry }) => {
+  const [lon, lat] = geometry.coordinates;
+  return { ...site, lat, lon };
+};
+
+const provenanceOf = ({ type, features, ...provenance }) => provenance;
+
+/** The habitat layers as the phone draws them, and apart from them what the legend says of each. */
+export const buildFiles = async () => {
+  const [seagrass, oysters, reefs] = await Promise.all(
+    ['seagrass', 'oyster', 'artificial_reef'].map((kind) => readHabitatLayer(kind)),
+  );
+  const grassThatIs = (density) =>
+    cutOutlines(seagrass.features.filter(({ properties }) => properties.density === density));
+  return {
+    'habitat.json': {
+      continuousGrass: grassThatIs('continuous'),
+      patchyGrass: grassThatIs('patchy'),
+      oysterBeds: cutOutlines(oysters.features),
+      oysterMarks: oysterMarks(oysters.features),
+      reefs: reefs.features.map(reefSite),
+    },
+    'surveys.json': {
+      seagrass: provenanceOf(seagrass),
+      oysters: provenanceOf(oysters),
+      reefs: provenanceOf(reefs),
+    },
+  };
+};
