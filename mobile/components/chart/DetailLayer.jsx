@@ -1,0 +1,51 @@
+import { memo } from 'react';
+import { G, Path } from 'react-native-svg';
+import { MARK_SYMBOLS } from '../../config/chartColors.js';
+import MarkSymbols from './MarkSymbols.jsx';
+import Pane from './Pane.jsx';
+import PatternFill from './PatternFill.jsx';
+import PlaceName from './PlaceName.jsx';
+import { toScreen } from './plan/camera.js';
+import { useChartColors } from './useChartColors.js';
+
+const PATTERNED = ['patchyGrass', 'continuousGrass', 'closedWater'];
+
+/** What lies over the spots and is the same at every hour: habitat, closed water, symbols and names. */
+const DetailLayer = ({ plan }) => {
+  const colors = useChartColors();
+  const { camera, size, marginPt } = plan;
+  const origin = toScreen(camera, size, { x: 0, y: 0 });
+  const fromMetres = `translate(${origin.x} ${origin.y}) scale(${1 / camera.mPerPt})`;
+  const area = {
+    x: -marginPt,
+    y: -marginPt,
+    width: size.width + 2 * marginPt,
+    height: size.height + 2 * marginPt,
+  };
+
+  return (
+    <Pane plan={plan} units="points" testID="detail-layer">
+      {PATTERNED.map((name) => (
+        <PatternFill key={name} pattern={name} d={plan[name]} transform={fromMetres} area={area} />
+      ))}
+      <G transform={fromMetres} strokeLinejoin="round">
+        <Path d={plan.closedWater} fill="none" stroke={colors.closed} strokeWidth={camera.mPerPt} />
+        <Path
+          testID="oysters"
+          d={plan.oysters}
+          fill={colors.oyster}
+          stroke={colors.halo}
+          strokeWidth={0.5 * camera.mPerPt}
+        />
+      </G>
+      {Object.keys(MARK_SYMBOLS).map((kind) => (
+        <MarkSymbols key={kind} kind={kind} points={plan.marks.filter((m) => m.kind === kind)} />
+      ))}
+      {plan.labels.map((label) => (
+        <PlaceName key={label.name} label={label} />
+      ))}
+    </Pane>
+  );
+};
+
+export default memo(DetailLayer);

@@ -1,0 +1,92 @@
+import { project } from '@grassline/chart/drawing.js';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Circle, Path } from 'react-native-svg';
+import { bandOf } from '../../config/scoreBands.js';
+import { SPACE } from '../../config/theme.js';
+import ChartDrawing from './ChartDrawing.jsx';
+import CoastCredit from './CoastCredit.jsx';
+import { boxAround, loosenBox } from './plan/boxes.js';
+import { fitCamera } from './plan/camera.js';
+import { outlineOf } from './plan/outlines.js';
+import { NO_INSETS, planView } from './plan/planView.js';
+import PositionPin from './PositionPin.jsx';
+import SpotLayer from './SpotLayer.jsx';
+import { useChartColors } from './useChartColors.js';
+import { useSize } from './useSize.js';
+import { useWholeCoast } from './useWholeCoast.js';
+
+const LEAST_SPAN_M = 1300;
+const ROOM_AROUND = 1.4;
+const NEIGHBOUR_OPACITY = 0.4;
+const POINT_RADIUS_PT = 7;
+
+const Subject = ({ plan, feature, view }) => {
+  const { anchor, pathAt } = outlineOf(feature);
+  const { mPerPt } = plan.camera;
+  const paint = {
+    fill: bandOf(view?.scoreOf(feature.properties.id) ?? null).fill,
+    stroke: useChartColors().builtEdge,
+    strokeWidth: 1.8 * mPerPt,
+    strokeLinejoin: 'round',
+  };
+  return feature.geometry.type === 'Point' ? (
+    <Circle cx={anchor.x} cy={anchor.y} r={POINT_RADIUS_PT * mPerPt} {...paint} />
+  ) : (
+    <Path d={pathAt(plan.level)} {...paint} />
+  );
+};
+
+/**
+ * A still chart around a spot, a pin, or both.
+ *
+ * @param {object} props
+ * @param {string} [props.spotId]
+ * @param {{ lat: number, lon: number }} [props.position]
+ * @param {import('@grassline/rules/forecast').ForecastView | null} [props.view] - colours the spots
+ * @param {number} props.heightPt
+ */
+const MiniChart = ({ spotId, position, view = null, heightPt }) => {
+  const [size, onLayout] = useSize();
+  const { water } = useChartColors();
+  const coast = useWholeCoast();
+  const feature = coast?.atlas.feature(spotId);
+  const { lat, lon } = position ?? {};
+
+  const plan = useMemo(() => {
+    const box =
+      lat === undefined ? feature && outlineOf(feature).box : boxAround(project({ lat, lon }), 0);
+    if (!coast || !size || !box) return null;
+    const camera = fitCamera(loosenBox(box, ROOM_AROUND, LEAST_SPAN_M), size, NO_INSETS);
+    return planView(coast.content, { camera, size });
+  }, [coast, size, feature, lat, lon]);
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`Chart of ${feature?.properties.name ?? 'the place'}`}
+      onLayout={onLayout}
+      style={[styles.frame, { height: heightPt, backgroundColor: water }]}
+    >
+      {plan && (
+        <View aria-hidden style={StyleSheet.absoluteFill}>
+          <ChartDrawing plan={plan}>
+            <SpotLayer view={view} opacity={NEIGHBOUR_OPACITY}>
+              {feature && <Subject plan={plan} feature={feature} view={view} />}
+            </SpotLayer>
+            {position && <PositionPin position={position} />}
+          </ChartDrawing>
+          <CoastCredit style={styles.credit} />
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', pointerEvents: 'none' },
+  credit: { position: 'absolute', right: SPACE.xs, bottom: SPACE.xs },
+});
+
+export default MiniChart;

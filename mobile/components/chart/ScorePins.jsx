@@ -1,0 +1,76 @@
+import { memo, use } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { bandOf } from '../../config/scoreBands.js';
+import { FONTS, PALETTES } from '../../config/theme.js';
+import { PlanContext } from './ChartDrawing.jsx';
+import { OWN_LAYER } from './Pane.jsx';
+import { choosePins } from './plan/colouring.js';
+import { PIN } from './plan/planView.js';
+
+const RIM = PALETTES.light.surface;
+const RIM_PT = 2;
+const TAIL_SIDE_PT = 10;
+
+const Pin = memo(function Pin({ x, y, score }) {
+  const { fill, ink } = bandOf(score);
+  return (
+    <View
+      testID="score-pin"
+      style={[styles.pin, { transform: [{ translateX: x }, { translateY: y }] }]}
+    >
+      {TAIL}
+      <Text allowFontScaling={false} style={[styles.pill, { backgroundColor: fill, color: ink }]}>
+        {score}
+      </Text>
+    </View>
+  );
+});
+
+/**
+ * Numbers on the best spots in view. Goes inside a ChartCanvas.
+ * @param {{ view: import('@grassline/rules/forecast').ForecastView | null }} props
+ */
+const ScorePins = ({ view }) => {
+  const plan = use(PlanContext);
+  return choosePins(plan, plan.spots.scoresIn(view)).map(({ x, y, score }, rank) => (
+    // Keyed by rank, so that an hour step moves the same few views and makes no new ones.
+    <Pin key={rank} x={Math.round(x)} y={Math.round(y)} score={score} />
+  ));
+};
+
+const styles = StyleSheet.create({
+  pin: {
+    position: 'absolute',
+    left: -PIN.widthPt / 2,
+    top: -PIN.heightPt - PIN.tailPt,
+    width: PIN.widthPt,
+    height: PIN.heightPt + PIN.tailPt,
+    zIndex: 1,
+    ...OWN_LAYER,
+  },
+  pill: {
+    height: PIN.heightPt,
+    overflow: 'hidden',
+    borderWidth: RIM_PT,
+    borderColor: RIM,
+    borderRadius: PIN.heightPt / 2,
+    fontFamily: FONTS.bold,
+    fontSize: 14,
+    lineHeight: PIN.heightPt - 2 * RIM_PT - 1,
+    textAlign: 'center',
+  },
+  tail: {
+    position: 'absolute',
+    left: (PIN.widthPt - TAIL_SIDE_PT) / 2,
+    bottom: 3,
+    width: TAIL_SIDE_PT,
+    height: TAIL_SIDE_PT,
+    backgroundColor: RIM,
+    boxShadow: '1px 1px 1px rgba(0, 0, 0, 0.35)',
+    transform: [{ rotate: '45deg' }],
+  },
+});
+
+const TAIL = <View style={styles.tail} />;
+
+export default ScorePins;

@@ -1,0 +1,79 @@
+import { boxesOverlap, cellOf } from './boxes.js';
+
+/**
+ * @typedef {object} Figure - one thing that is coloured by score: a spot's outline, or a marker
+ *   that stands for all the small spots in one cell and takes the best score among them
+ * @property {number[]} members - indexes into the spot set's entries
+ * @property {{ x: number, y: number }} anchor
+ * @property {string} d
+ * @property {boolean} isMarker
+ * @property {boolean} isBuilt - a bridge, pier, jetty or reef, which is drawn over the water's spots
+ */
+
+// These two bound the work of an hour step, however many spots are in view.
+export const MOST_OUTLINES = 450;
+export const MOST_MARKERS = 250;
+
+const LEAST_CELL_PT = 10;
+const CELL_GROWTH = 1.4;
+const BUILT_TYPES = ['bridge', 'pier', 'jetty', 'reef'];
+
+const isBuilt = ({ spot }) => BUILT_TYPES.includes(spot.type);
+
+/** Markers grow as the chart empties, whether by zooming in or by a filter. */
+const markerRadiusPt = (spotsInView) => {
+  if (spotsInView > 320) return 2.5;
+  return spotsInView > 130 ? 3.5 : 5;
+};
+
+// Both run anticlockwise like the outlines, or they would cut holes where they overlap one.
+const squareAt = (x, y, r) => `M${x - r} ${y - r}v${2 * r}h${2 * r}v${-2 * r}z`;
+const discAt = (x, y, r) =>
+  `M${x - r} ${y}a${r} ${r} 0 0 0 ${2 * r} 0a${r} ${r} 0 0 0 ${-2 * r} 0z`;
+
+const gatherIntoCells = (entries, cellM) => {
+  const cells = new Map();
+  for (const entry of entries) {
+    const cell = cellOf(entry.outline.anchor, cellM);
+    if (cells.has(cell)) cells.get(cell).push(entry);
+    else cells.set(cell, [entry]);
+  }
+  return cells.size <= MOST_MARKERS
+    ? [...cells.values()]
+    : gatherIntoCells(entries, cellM * CELL_GROWTH);
+};
+
+const markerFigure = (entries, radiusM) => {
+  const leader = entries.find(isBuilt) ?? entries[0];
+  const { anchor } = leader.outline;
+  const draw = isBuilt(leader) ? squareAt : discAt;
+  return {
+    members: entries.map(({ index }) => index),
+    anchor,
+    d: draw(Math.round(anchor.x), Math.round(anchor.y), radiusM),
+    isMarker: true,
+    isBuilt: isBuilt(leader),
+  };
+};
+
+const outlineFigure = (entry, level) => ({
+  members: [entry.index],
+  anchor: entry.outline.anchor,
+  d: entry.outline.pathAt(level),
+  isMarker: false,
+  isBuilt: isBuilt(entry),
+});
+
+/** @returns {Figure[]} every spot within `box`, each in exactly one figure */
+export const planFigures = (spots, { box, level, camera: { mPerPt } }) => {
+  const inView = spots.entries.filter(({ outline }) => boxesOverlap(outline.box, box));
+  const radiusM = Math.round(markerRadiusPt(inView.length) * mPerPt);
+  const largeCount = inView.filter(({ outline }) => outline.spanM > 2.4 * radiusM).length;
+  const outlineCount = Math.min(largeCount, MOST_OUTLINES);
+  return [
+    ...inView.slice(0, outlineCount).map((entry) => outlineFigure(entry, level)),
+    ...gatherIntoCells(inView.slice(outlineCount), LEAST_CELL_PT * mPerPt).map((entries) =>
+      markerFigure(entries, radiusM),
+    ),
+  ];
+};

@@ -1,0 +1,132 @@
+import { project } from '@grassline/chart/drawing.js';
+import { boxAround, boxesOverlap, boxHolds } from './boxes.js';
+import { toScreen } from './camera.js';
+
+/** `emWidth` is a generous mean width of a letter, since SVG text cannot be measured in advance. */
+export const LETTERING = {
+  water: { sizePt: 13, spacingPt: 0.3, emWidth: 0.52 },
+  town: { sizePt: 11, spacingPt: 0.8, emWidth: 0.64 },
+  island: { sizePt: 12, spacingPt: 0, emWidth: 0.52 },
+  spot: { sizePt: 12, spacingPt: 0, emWidth: 0.53 },
+};
+
+export const LINE_HEIGHT_EM = 1.15;
+export const MARK_RADIUS_PT = 9;
+
+const LABEL_PADDING_PT = 3;
+const LONGEST_LINE = 17;
+const MOST_SPOT_NAMES = 36;
+const MOST_TRIED_SPOT_NAMES = 150;
+
+// How far out each kind is still shown.
+const RANK_REACH_M_PER_PT = { 1: Infinity, 2: 100, 3: 45 };
+const SPOT_NAME_REACH_M_PER_PT = 20;
+const CLOSED_MARK_REACH_M_PER_PT = 60;
+const PACKED_MARKS_REACH_M_PER_PT = 60;
+
+const ALWAYS_SHOWN_MARKS = ['home', 'me'];
+
+// Where a name may stand, in its own half-widths and half-heights from its point. A spot's name
+// keeps off the point and the space above it, where the spot's marker and number go.
+const PLACE_STANCES = [
+  [0, 0],
+  [0, -1],
+  [0, 1],
+];
+const SPOT_STANCES = [
+  [0, 1],
+  [1, 0],
+  [-1, 0],
+];
+const STANCE_GAPS_PT = [4, MARK_RADIUS_PT + 1];
+
+/** Breaks a long name at the space nearest its middle. */
+const toLines = (text) => {
+  const offCentre = (at) => Math.abs(at - text.length / 2);
+  const [at] = [...text.matchAll(/ /g)]
+    .map(({ index }) => index)
+    .sort((a, b) => offCentre(a) - offCentre(b));
+  return text.length <= LONGEST_LINE || !at ? [text] : [text.slice(0, at), text.slice(at + 1)];
+};
+
+const waysToWrite = (name, kind, point) => {
+  const { sizePt, spacingPt, emWidth } = LETTERING[kind];
+  const lines = toLines(kind === 'town' ? name.toUpperCase() : name);
+  const letters = Math.max(...lines.map((line) => line.length));
+  const halfWidth = (letters * (sizePt * emWidth + spacingPt)) / 2 + LABEL_PADDING_PT;
+  const halfHeight = (lines.length * sizePt * LINE_HEIGHT_EM) / 2 + LABEL_PADDING_PT;
+  return STANCE_GAPS_PT.flatMap((gapPt) =>
+    (kind === 'spot' ? SPOT_STANCES : PLACE_STANCES).map(([across, down]) => {
+      const x = Math.round(point.x + across * (halfWidth + gapPt));
+      const y = Math.round(point.y + down * (halfHeight + gapPt));
+      return { name, kind, lines, x, y, box: boxAround({ x, y }, halfWidth, halfHeight) };
+    }),
+  );
+};
+
+/** A sheet on which whatever comes first keeps its place, and what would touch it is left out. */
+const createSheet = ({ camera, size, box }) => {
+  const marks = [];
+  const labels = [];
+  const touches = (taken, area) => taken.some((other) => boxesOverlap(other.box, area));
+  const isFree = (area) => !touches(labels, area) && !touches(marks, area);
+  const markRoomPt = MARK_RADIUS_PT * (camera.mPerPt > PACKED_MARKS_REACH_M_PER_PT ? 3 : 1);
+
+  const addMark = ({ kind, place }) => {
+    const anchor = project(place);
+    if (!boxHolds(box, anchor)) return;
+    if (kind === 'closed' && camera.mPerPt > CLOSED_MARK_REACH_M_PER_PT) return;
+    const { x, y } = toScreen(camera, size, anchor);
+    // Close in, a symbol steps aside, so that a station on a ramp's dock can still be tapped.
+    const steps = camera.mPerPt > SPOT_NAME_REACH_M_PER_PT ? [0] : [0, 1, -1];
+    const point = steps
+      .map((step) => ({ x: Math.round(x + step * (2 * MARK_RADIUS_PT + 2)), y: Math.round(y) }))
+      .find(
+        (at) =>
+          ALWAYS_SHOWN_MARKS.includes(kind) ||
+          (isFree(boxAround(at, MARK_RADIUS_PT)) && !touches(marks, boxAround(at, markRoomPt))),
+      );
+    if (point) marks.push({ kind, place, ...point, box: boxAround(point, MARK_RADIUS_PT) });
+  };
+
+  const addLabel = (name, kind, anchor) => {
+    if (!boxHolds(box, anchor) || labels.some((label) => label.name === name)) return;
+    const label = waysToWrite(name, kind, toScreen(camera, size, anchor)).find((way) =>
+      isFree(way.box),
+    );
+    if (label) labels.push(label);
+  };
+
+  return { marks, labels, isFree, addMark, addLabel };
+};
+
+/**
+ * Places symbols and names so that none collide: the angler's own marks, the chief place names,
+ * the layers' symbols, lesser names, and close in the names of spots.
+ *
+ * @param {{ places: object[], marks: { kind: string, place: object }[], spots: object }} content
+ * @param {import('./figures.js').Figure[]} figures
+ */
+export const planLettering = ({ places, marks, spots }, figures, frame) => {
+  const { addMark, addLabel, ...sheet } = createSheet(frame);
+  const { mPerPt } = frame.camera;
+  const isAlwaysShown = ({ kind }) => ALWAYS_SHOWN_MARKS.includes(kind);
+  const addPlaces = (rank) =>
+    places
+      .filter((place) => place.rank === rank && mPerPt <= RANK_REACH_M_PER_PT[rank])
+      .forEach((place) => addLabel(place.name, place.kind, project(place)));
+
+  marks.filter(isAlwaysShown).forEach(addMark);
+  addPlaces(1);
+  marks.filter((mark) => !isAlwaysShown(mark)).forEach(addMark);
+  [2, 3].forEach(addPlaces);
+
+  const mostLabels = sheet.labels.length + MOST_SPOT_NAMES;
+  const named = mPerPt <= SPOT_NAME_REACH_M_PER_PT ? [...figures] : [];
+  const awayM = ({ anchor }) => Math.hypot(anchor.x - frame.camera.x, anchor.y - frame.camera.y);
+  for (const figure of named.sort((a, b) => awayM(a) - awayM(b)).slice(0, MOST_TRIED_SPOT_NAMES)) {
+    if (sheet.labels.length === mostLabels) break;
+    addLabel(spots.entries[figure.members[0]].spot.name, 'spot', figure.anchor);
+  }
+  return sheet;
+};

@@ -1,0 +1,102 @@
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import {
+  cancelAnimation,
+  Easing,
+  useAnimatedReaction,
+  useSharedValue,
+  withDecay,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { ROAMING_BOX, stillServes } from './plan/camera.js';
+
+/** How far a drawing reaches beyond the screen. Android holds each Svg as one bitmap of this size. */
+export const MARGIN_PT = 110;
+
+const REST_MS = 120;
+const GLIDE = { duration: 260, easing: Easing.out(Easing.cubic) };
+const LEAST_FLING_PT_S = 120;
+
+const useLiveCamera = (start) => {
+  const x = useSharedValue(start.x);
+  const y = useSharedValue(start.y);
+  const mPerPt = useSharedValue(start.mPerPt);
+
+  return useMemo(
+    () => ({
+      read: () => {
+        'worklet';
+        return { x: x.get(), y: y.get(), mPerPt: mPerPt.get() };
+      },
+      jumpTo: (camera) => {
+        'worklet';
+        x.set(camera.x);
+        y.set(camera.y);
+        mPerPt.set(camera.mPerPt);
+      },
+      glideTo: (camera) => {
+        'worklet';
+        x.set(withTiming(camera.x, GLIDE));
+        y.set(withTiming(camera.y, GLIDE));
+        mPerPt.set(withTiming(camera.mPerPt, GLIDE));
+      },
+      fling: (rightPtS, downPtS) => {
+        'worklet';
+        if (Math.hypot(rightPtS, downPtS) < LEAST_FLING_PT_S) return;
+        const [left, top, right, bottom] = ROAMING_BOX;
+        x.set(withDecay({ velocity: -rightPtS * mPerPt.get(), clamp: [left, right] }));
+        y.set(withDecay({ velocity: -downPtS * mPerPt.get(), clamp: [top, bottom] }));
+      },
+      halt: () => {
+        'worklet';
+        [x, y, mPerPt].forEach((value) => cancelAnimation(value));
+      },
+      values: { x, y, mPerPt },
+    }),
+    [x, y, mPerPt],
+  );
+};
+
+/**
+ * Two cameras. The `live` one follows the fingers on the UI thread. The `drawn` one is what the
+ * paths were planned for, and catches up when the chart rests or the drawing runs out.
+ *
+ * @param {import('./plan/camera.js').Camera} start
+ * @param {import('./plan/camera.js').Size} size
+ */
+export const useCamera = (start, size) => {
+  const live = useLiveCamera(start);
+  const [drawn, setDrawn] = useState(start);
+  const [resting, setResting] = useState(start);
+  const latestDrawn = useRef(start);
+  const restTimer = useRef(null);
+
+  const follow = useCallback(
+    (camera) => {
+      const draw = () => {
+        latestDrawn.current = camera;
+        setDrawn(camera);
+      };
+      if (!stillServes(latestDrawn.current, camera, size, MARGIN_PT)) draw();
+      clearTimeout(restTimer.current);
+      restTimer.current = setTimeout(() => {
+        draw();
+        setResting(camera);
+      }, REST_MS);
+    },
+    [size],
+  );
+  useEffect(() => () => clearTimeout(restTimer.current), []);
+
+  const { x, y, mPerPt } = live.values;
+  useAnimatedReaction(
+    () => ({ x: x.get(), y: y.get(), mPerPt: mPerPt.get() }),
+    (now, previous) => {
+      const was = previous ?? start;
+      if (now.x !== was.x || now.y !== was.y || now.mPerPt !== was.mPerPt)
+        scheduleOnRN(follow, now);
+    },
+  );
+
+  return { live, drawn, resting };
+};
