@@ -1,9 +1,14 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
 import dotenv from 'dotenv';
 import { readSettings } from './config/settings.js';
 import { startRuntime } from './runtime.js';
 import { runUntilSignalled } from './utils/process.js';
 
 dotenv.config({ quiet: true });
+
+const builtWebApp = path.join(import.meta.dirname, '../mobile/dist');
+if (existsSync(builtWebApp)) process.env.WEB_BUILD_FOLDER ??= builtWebApp;
 
 await runUntilSignalled(async () => {
   const runtime = await startRuntime({ settings: readSettings(process.env) });

@@ -1,6 +1,6 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import Onboarding from './app/onboarding/index.jsx';
@@ -10,6 +10,7 @@ import { PALETTES } from './config/theme.js';
 import { useLazyValue } from './hooks/useLazyValue.js';
 import { useStoredPreferences } from './hooks/useStoredPreferences.js';
 import { SchemeContext } from './hooks/useTheme.js';
+import { keepOfflineCopy } from './services/device/offlineCopy.js';
 import { lazyValue } from './services/lazyValue.js';
 
 // Navigation, the store and the chart stay out of the way of the first paint.
@@ -39,6 +40,10 @@ const Shell = ({ serverAddress, billing }) => {
   };
 
   const isReady = preferences !== null && (hasFonts || fontFailure !== null);
+  useEffect(() => {
+    if (isReady) keepOfflineCopy();
+  }, [isReady]);
+
   return (
     <SchemeContext value={scheme}>
       <SafeAreaProvider
