@@ -1,3 +1,6 @@
+export { gatherFacts } from './facts.js';
+export * from './replies.js';
+
 /**
  * @typedef {object} ReportWindow - two hours. It has passed once `end` is behind the clock.
  * @property {string} date
@@ -16,6 +19,7 @@
  * @property {number | null} wind_mph - the mean
  * @property {number | null} wind_low_mph
  * @property {number | null} wind_high_mph
+ * @property {number | null} peak_mph - the most in any one weather cell; the three above are over all
  * @property {number | null} wind_dir_deg
  * @property {number | null} gust_mph - the highest, as are the two chances
  * @property {number | null} air_f - the mean

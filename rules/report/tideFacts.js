@@ -1,0 +1,43 @@
+import { extent, greatest, max } from 'd3-array';
+import { markersBetween, pointsBetween, tideDuring } from '../tides/index.js';
+import { HOUR_MS } from '../time/index.js';
+
+/** Below `weak` an hour earns under half of the tide's points; `strong` is one hour in six. */
+export const TIDE_FT_PER_HOUR = { weak: 0.15, strong: 0.4 };
+
+/** This far below the chart's datum, the shallowest flats are out of the water. */
+const VERY_LOW_FT = -0.35;
+
+/** A day's tide at one station. "Daylight" runs from an hour before sunrise to one after sunset. */
+export const tideFacts = (tideTable, stationId, { slotsMs, sky }) => {
+  const [startMs, endMs] = [slotsMs[0], slotsMs.at(-1) + HOUR_MS];
+  const curve = tideTable.curve(stationId, startMs, endMs);
+  const turns = markersBetween(curve, startMs, endMs);
+  const hours = slotsMs.map((atMs) => ({ atMs: atMs + HOUR_MS / 2, ...tideDuring(curve, atMs) }));
+  const [lowFt, highFt] = extent(pointsBetween(curve, startMs, endMs), (point) => point.heightFt);
+
+  const inDaylight = ({ atMs }) =>
+    atMs >= sky.sunriseMs - HOUR_MS && atMs <= sky.sunsetMs + HOUR_MS;
+  const rateOf = (hour) => hour.rateFtPerHour;
+  const running = hours.filter(
+    (hour) => hour.phase !== 'slack' && rateOf(hour) >= TIDE_FT_PER_HOUR.weak,
+  );
+
+  return {
+    station: tideTable.station(stationId),
+    hours,
+    turns,
+    endMs,
+    startFt: curve.heightAt(startMs),
+    endFt: curve.heightAt(endMs),
+    rangeFt: highFt - lowFt,
+    isWeak: running.length === 0,
+    isStrong: max(hours, rateOf) >= TIDE_FT_PER_HOUR.strong,
+    /** The fastest hour of daylight, unless all of them are weak. */
+    bestRun: greatest(running.filter(inDaylight), rateOf) ?? null,
+    veryLow:
+      turns.find(
+        (turn) => turn.kind === 'low' && turn.heightFt <= VERY_LOW_FT && inDaylight(turn),
+      ) ?? null,
+  };
+};
