@@ -1,3 +1,27 @@
 import { Router } from 'express';
+import { forecastController } from '../controllers/forecastController.js';
+import { callerGuards } from '../middleware/caller.js';
 
-export const forecastRoutes = () => Router();
+export const forecastRoutes = (context) => {
+  const router = Router();
+  const forecast = forecastController(context);
+  const { anyone, pro } = callerGuards(context);
+
+  // @route   GET /scores?region=&date=
+  // @access  Public. The hours, and days after tomorrow, need Pro.
+  router.get('/scores', anyone, forecast.scores);
+
+  // @route   GET /reports/:region/:date
+  // @access  Public. The headline needs an account, and the full report Pro.
+  router.get('/reports/:region/:date', anyone, forecast.report);
+
+  // @route   GET /outlook/:region
+  // @access  Pro
+  router.get('/outlook/:region', pro, forecast.outlook);
+
+  // @route   GET /advisories?region=
+  // @access  Public
+  router.get('/advisories', forecast.advisories);
+
+  return router;
+};
