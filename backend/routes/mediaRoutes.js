@@ -1,3 +1,22 @@
+import { MINUTE_MS } from '@grassline/rules/time';
 import { Router } from 'express';
+import { mediaController } from '../controllers/mediaController.js';
+import { callerGuards } from '../middleware/caller.js';
+import { limitRate } from '../middleware/rateLimits.js';
 
-export const mediaRoutes = () => Router();
+export const mediaRoutes = (context) => {
+  const router = Router();
+  const { member } = callerGuards(context);
+  const uploads = limitRate(context, { name: 'uploads', limit: 120, windowMs: 10 * MINUTE_MS });
+  const media = mediaController(context);
+
+  // @route   POST /media
+  // @access  Member
+  router.post('/media', member, uploads, media.upload);
+
+  // @route   GET /media/:key?size=
+  // @access  The photo's owner
+  router.get('/media/:key', member, media.download);
+
+  return router;
+};

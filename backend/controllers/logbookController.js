@@ -1,0 +1,70 @@
+import { RECORD_KINDS, recordIdSchema } from '@grassline/rules/validation';
+import createError from 'http-errors';
+import { z } from 'zod';
+import { parseInput } from '../utils/input.js';
+
+const MAX_CHANGES = 200;
+const MAX_EDITS = 50;
+
+// The length is checked first, so that an oversized list is refused without being read.
+const listOf = (item, most) =>
+  z.array(z.unknown()).max(most, `Send at most ${most} at a time`).pipe(z.array(item)).default([]);
+
+const pathSchema = z.object({ id: recordIdSchema });
+const fieldsSchema = z.record(z.string(), z.unknown(), 'Send the fields as a JSON object');
+const sinceSchema = z.object({ since: z.string('Give one cursor').nullish() });
+const syncSchema = z.strictObject({
+  ...sinceSchema.shape,
+  changes: listOf(
+    z.strictObject({
+      kind: z.enum(RECORD_KINDS),
+      id: recordIdSchema,
+      deleted: z.boolean().optional(),
+      edits: listOf(z.object({ id: recordIdSchema, fields: fieldsSchema }), MAX_EDITS),
+    }),
+    MAX_CHANGES,
+  ),
+});
+
+const describeProblems = (problems) =>
+  Object.entries(problems)
+    .map(([field, message]) => `${field}: ${message}`)
+    .join('; ');
+
+export const logbookController = ({ services: { logbook } }) => ({
+  list: (kind) => async (req, res) => {
+    const { since } = parseInput(sinceSchema, req.query);
+    const page = await logbook.pull(req.caller.user.id, [kind], since);
+    res.json({ ...page, items: page.items.map(({ record }) => record) });
+  },
+
+  put: (kind) => async (req, res) => {
+    const { id } = parseInput(pathSchema, req.params);
+    const edits = [{ fields: parseInput(fieldsSchema, req.body) }];
+    const [{ record, problems }] = await logbook.push(req.caller.user.id, [{ kind, id, edits }]);
+    if (problems) throw createError(400, describeProblems(problems));
+    if (record.deleted) throw createError(410, 'This record was deleted.');
+    res.json(record);
+  },
+
+  remove: (kind) => async (req, res) => {
+    const { id } = parseInput(pathSchema, req.params);
+    await logbook.push(req.caller.user.id, [{ kind, id, deleted: true }]);
+    res.status(204).end();
+  },
+
+  sync: async (req, res) => {
+    const { since, changes } = parseInput(syncSchema, req.body ?? {});
+    const userId = req.caller.user.id;
+    res.json({
+      results: await logbook.push(userId, changes),
+      ...(await logbook.pull(userId, RECORD_KINDS, since)),
+      badges: await logbook.badgesOf(userId),
+    });
+  },
+
+  fillConditions: async (req, res) => {
+    const { id } = parseInput(pathSchema, req.params);
+    res.json(await logbook.fillConditions(req.caller.user.id, id));
+  },
+});

@@ -1,0 +1,38 @@
+import { promisify } from 'node:util';
+import { PHOTO_SIZES } from '@grassline/rules/logbook';
+import createError from 'http-errors';
+import multer from 'multer';
+import { z } from 'zod';
+import { parseInput } from '../utils/input.js';
+
+const MAX_UPLOAD_MB = 10;
+const HOW_TO_SEND = 'photo: Send one image as the multipart part named photo';
+
+const sizeSchema = z.object({ size: z.enum(PHOTO_SIZES).default('full') });
+
+const readParts = promisify(
+  multer({ limits: { fileSize: MAX_UPLOAD_MB * 2 ** 20, fields: 4, fieldSize: 1024 } }).single(
+    'photo',
+  ),
+);
+
+const refuseUpload = (error) => {
+  throw error.code === 'LIMIT_FILE_SIZE'
+    ? createError(413, `photo: The file must be ${MAX_UPLOAD_MB} MB or smaller`)
+    : createError(400, HOW_TO_SEND);
+};
+
+export const mediaController = ({ services: { media } }) => ({
+  upload: async (req, res) => {
+    await readParts(req, res).catch(refuseUpload);
+    if (!req.file) throw createError(400, HOW_TO_SEND);
+    res.json({ photo_key: await media.store(req.caller.user.id, req.file.buffer) });
+  },
+
+  download: async (req, res) => {
+    const { size } = parseInput(sizeSchema, req.query);
+    const jpeg = await media.readOwned(req.caller.user.id, req.params.key, size);
+    // The app keeps its own copy, which it can erase with the account. A browser's cache it cannot.
+    res.type('jpeg').set('Cache-Control', 'no-store').send(jpeg);
+  },
+});

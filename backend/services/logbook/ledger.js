@@ -1,0 +1,112 @@
+import { toIso } from '@grassline/rules/time';
+import { groupBy, mapValues } from 'es-toolkit';
+import createError from 'http-errors';
+
+const MODEL_NAMES = {
+  boats: 'Boat',
+  gear: 'Gear',
+  trips: 'Trip',
+  home_waters: 'HomeWater',
+  catches: 'Catch',
+  log_changes: 'LogChange',
+  applied_edits: 'AppliedEdit',
+  user_badges: 'UserBadge',
+  photos: 'Photo',
+};
+
+const withIsoTimes = (row) =>
+  mapValues(row, (value, column) => (column.endsWith('_at') && value ? toIso(value) : value));
+
+/** One user's rows, as plain objects. Every query of a log goes through here, so none can stray. */
+export const ledgerOf = ({ models }, userId, transaction) => {
+  const modelOf = (table) => models[MODEL_NAMES[table]];
+  const scoped = (where) => ({ where: { ...where, user_id: userId }, transaction });
+
+  const findAll = async (table, where, options) =>
+    (await modelOf(table).findAll({ ...options, ...scoped(where), raw: true })).map(withIsoTimes);
+
+  return {
+    findAll,
+    find: async (table, where) => (await findAll(table, where, { limit: 1 }))[0] ?? null,
+    insert: (table, rows) =>
+      modelOf(table).bulkCreate(
+        rows.map((row) => ({ ...row, user_id: userId })),
+        { transaction, returning: false },
+      ),
+    update: (table, where, values) => modelOf(table).update(values, scoped(where)),
+    destroy: (table, where) => modelOf(table).destroy(scoped(where)),
+  };
+};
+
+/** Adds to a ledger the writes that phones must hear of, and lists them in `changes`. */
+const writerOf = (ledger, nowMs, changes) => {
+  const now = toIso(nowMs);
+  const note = (kind, ids, isDeletion = false) =>
+    ids.forEach((id) =>
+      changes.set(`${kind}/${id}`, { kind, record_id: id, is_deletion: isDeletion }),
+    );
+
+  return {
+    ...ledger,
+    nowMs,
+    createRecords: (kind, records) => {
+      note(
+        kind,
+        records.map(({ id }) => id),
+      );
+      return ledger.insert(
+        kind,
+        records.map((record) => ({ ...record, created_at: now, updated_at: now })),
+      );
+    },
+    changeRecords: (kind, ids, values) => {
+      note(kind, ids);
+      return ledger.update(kind, { id: ids }, { ...values, updated_at: now });
+    },
+    deleteRecord: (kind, id) => {
+      note(kind, [id], true);
+      return ledger.destroy(kind, { id });
+    },
+    isDeleted: async (kind, id) => {
+      const latest =
+        changes.get(`${kind}/${id}`) ??
+        (await ledger.find('log_changes', { kind, record_id: id, is_latest: true }));
+      return latest?.is_deletion ?? false;
+    },
+    hasChanges: () => changes.size > 0,
+  };
+};
+
+const publish = async (ledger, changes, lastRevision) => {
+  for (const [kind, ofKind] of Object.entries(groupBy(changes, (change) => change.kind))) {
+    const earlier = { kind, record_id: ofKind.map((change) => change.record_id), is_latest: true };
+    await ledger.update('log_changes', earlier, { is_latest: false });
+  }
+  await ledger.insert(
+    'log_changes',
+    changes.map((change, i) => ({ ...change, revision: lastRevision + i + 1, is_latest: true })),
+  );
+};
+
+/**
+ * Runs `work(writer)` in one transaction that holds the user's row. Writers to a log therefore
+ * take turns across every API process, and revisions are numbered in the order that they commit.
+ */
+export const writeLog = (context, userId, work) =>
+  context.database.transaction(async (transaction) => {
+    const user = await context.models.User.findByPk(userId, {
+      attributes: ['id', 'log_revision'],
+      lock: transaction.LOCK.NO_KEY_UPDATE,
+      transaction,
+    });
+    if (!user) throw createError(401, 'This account no longer exists.');
+
+    const ledger = ledgerOf(context, userId, transaction);
+    const changes = new Map();
+    const result = await work(writerOf(ledger, context.clock.nowMs(), changes));
+    if (changes.size > 0) {
+      await publish(ledger, [...changes.values()], user.log_revision);
+      await user.update({ log_revision: user.log_revision + changes.size }, { transaction });
+    }
+    return result;
+  });
