@@ -1,9 +1,10 @@
 import { useLayoutEffect, useRef } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../config/theme.js';
 import { themedStyles } from '../../hooks/useTheme.js';
 import { tick } from '../../services/device/haptics.js';
 import Icon from '../ui/Icon.jsx';
+import { steppedBy } from '../ui/steppedBy.js';
 import Tappable from '../ui/Tappable.jsx';
 import Type from '../ui/Type.jsx';
 import HourBars from './HourBars.jsx';
@@ -11,35 +12,6 @@ import HourCursor from './HourCursor.jsx';
 import { clamp } from './plan/camera.js';
 import { slotLabels } from './slotLabels.js';
 import { useSteadyCallback } from './useSteadyCallback.js';
-
-const READER_STEPS = { increment: 1, decrement: -1 };
-const READER_ACTIONS = Object.keys(READER_STEPS).map((name) => ({ name }));
-const KEY_STEPS = {
-  ArrowRight: 1,
-  ArrowUp: 1,
-  ArrowLeft: -1,
-  ArrowDown: -1,
-  PageUp: 6,
-  PageDown: -6,
-  Home: -Infinity,
-  End: Infinity,
-};
-
-/** The props that let a keyboard, or a phone's screen reader, move a slider. */
-const steppedBy = (step) =>
-  Platform.OS === 'web'
-    ? {
-        tabIndex: 0,
-        onKeyDown: (event) => {
-          if (!(event.key in KEY_STEPS)) return;
-          event.preventDefault();
-          step(KEY_STEPS[event.key]);
-        },
-      }
-    : {
-        accessibilityActions: READER_ACTIONS,
-        onAccessibilityAction: ({ nativeEvent }) => step(READER_STEPS[nativeEvent.actionName]),
-      };
 
 const Slider = ({ slotsMs, scores, selectedMs, onSelect, children }) => {
   const slot = slotsMs.indexOf(selectedMs);
