@@ -262,6 +262,7 @@ test.each([
   [{ '2024.geojson': [square({ FLUCCSCODE: 9116 }, 530000, 410000, 90)] }, 'longitude, latitude'],
   [{ '2024.geojson': [feature({ FLUCCSCODE: 9116 }, 'Polygon', [1])] }, 'feature 1 is not a well'],
   [{ 'grass.geojson': [square({ FLUCCSCODE: 9116 }, -82.6, 27.3)] }, 'gives no survey year'],
+  [{ 'all.json': [...GRASS, reef('ZZ1', 27, { last_edited_date: '05/06/2026' })] }, '2026-05-13'],
 ])('names what is wrong with folder %#', async (files, message) => {
   await expect(importFiles(files)).rejects.toThrow(message);
 });

@@ -1,4 +1,4 @@
-import { max } from 'd3-array';
+import { group, max } from 'd3-array';
 import { z } from 'zod';
 import { Refusal } from '../gazetteer/refusal.js';
 import { COLUMNS, ROWS, gridPoint } from '../water/grid.js';
@@ -54,8 +54,8 @@ const habitatOf = ({ DeployID, FLUCCSCODE, SEAGRASS, DESCRIPT }) => {
 
 const latestYearIn = (text) => max(String(text).match(/(?<!\d)(19|20)\d\d(?!\d)/g) ?? [], Number);
 
-/** ArcGIS sends a date field as epoch milliseconds, and its portal's downloads as text. */
-const instantOf = (date) => new Date(date).getTime() || null;
+/** ArcGIS sends a date field as epoch milliseconds, and its portal's downloads as ISO text. */
+const instantOf = (date) => (/^\d{4}/.test(date) && new Date(date).getTime()) || null;
 
 const surveyYearOf = ({ SOURCEDATE, METADATA, DATESTAMP }, title) =>
   latestYearIn(SOURCEDATE) ??
@@ -84,12 +84,12 @@ const toDeployment = ({ properties, geometry }, inventoryAtMs) => {
   };
 };
 
-const checkDated = (records, where) => {
+const checkDated = (kind, records, where) => {
   if (records.some((record) => record.year ?? record.last_edited_date)) return;
   throw new Refusal(
-    records[0].kind === REEF.kind
-      ? `${where} has no last_edited_date, so the age of its reefs is unknown`
-      : `${where} gives no survey year. Put it in the name, as in seagrass-2024.geojson`,
+    kind === REEF.kind
+      ? `${where} needs a last_edited_date such as 2026-05-13, to say how old its reef list is`
+      : `${where} gives no survey year. Put it in the name, as in ${kind}-2024.geojson`,
   );
 };
 
@@ -120,6 +120,6 @@ export const recordsOf = ({ where, title, features }) => {
       `${where} holds nothing between Tampa Bay and Naples. Its coordinates must be longitude, latitude (EPSG:4326)`,
     );
   }
-  checkDated(records, where);
+  group(records, ({ kind }) => kind).forEach((ofKind, kind) => checkDated(kind, ofKind, where));
   return records;
 };
