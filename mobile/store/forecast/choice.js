@@ -1,5 +1,5 @@
 import { forecastDates } from '@grassline/rules/plan';
-import { coastTime, dateOf, slotsOf } from '@grassline/rules/time';
+import { coastTime, dateOf, dayBounds, slotsOf } from '@grassline/rules/time';
 import { createSelector, createSlice } from '@reduxjs/toolkit';
 import { selectCurrentSlotMs, selectToday } from '../lifecycle.js';
 import { selectHasPro } from '../session/index.js';
@@ -41,9 +41,14 @@ export const selectChosenDate = createSelector(
   (date, today, hasPro) => (hasPro && forecastDates(today, hasPro).includes(date) ? date : today),
 );
 
+const selectChosenBounds = createSelector(selectChosenDate, dayBounds);
+
 /** Always a slot of the chosen date. It follows the clock until the user moves it. */
 export const selectChosenSlotMs = createSelector(
-  [selectSlotMs, selectCurrentSlotMs, selectChosenDate, selectToday],
-  (slotMs, currentSlotMs, date, today) =>
-    sameHourOn(date, slotMs !== null && dateOf(slotMs) >= today ? slotMs : currentSlotMs),
+  [selectSlotMs, selectChosenBounds, selectCurrentSlotMs, selectChosenDate, selectToday],
+  (slotMs, { startMs, endMs }, currentSlotMs, date, today) => {
+    // Every step of a scrub ends here, with no work in the time zone.
+    if (slotMs >= startMs && slotMs < endMs) return slotMs;
+    return sameHourOn(date, slotMs !== null && dateOf(slotMs) >= today ? slotMs : currentSlotMs);
+  },
 );

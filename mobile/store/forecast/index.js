@@ -3,6 +3,7 @@ import { choiceSlice } from './choice.js';
 
 export { forecastApi, selectViewer } from './api.js';
 export {
+  choiceCleared,
   dateChosen,
   sameHourOn,
   selectChosenDate,

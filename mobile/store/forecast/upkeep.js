@@ -8,6 +8,7 @@ import {
   scoresRequest,
 } from '../../services/http/forecasts.js';
 import { appResumed, minutePassed, selectCurrentSlotMs, selectToday } from '../lifecycle.js';
+import { profileChanged } from '../logbook/index.js';
 import { selectRegion } from '../preferences.js';
 import { selectHasPro } from '../session/index.js';
 import { whenChanged } from '../whenChanged.js';
@@ -77,6 +78,11 @@ export const listenForForecasts = (startListening) => {
   startListening({
     predicate: onResumeOrChangeOf(selectCurrentSlotMs),
     effect: (_, { dispatch }) => dispatch(refreshForecasts()),
+  });
+
+  startListening({
+    actionCreator: profileChanged,
+    effect: (_, { dispatch }) => dispatch(util.invalidateTags(['Personal'])),
   });
 
   // A phone whose clock runs fast asks before the server's hour has turned, and so asks again.
