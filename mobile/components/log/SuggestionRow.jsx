@@ -3,6 +3,7 @@ import { speciesName } from '@grassline/rules/species';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../config/theme.js';
 import { themedStyles } from '../../hooks/useTheme.js';
+import FishArt from '../art/FishArt.jsx';
 import Icon from '../ui/Icon.jsx';
 import Tappable from '../ui/Tappable.jsx';
 import Type from '../ui/Type.jsx';
@@ -21,6 +22,9 @@ const SuggestionRow = ({ species, confidence, isChosen, onPress }) => {
       onPress={onPress}
       style={[styles.row, isChosen && styles.chosen]}
     >
+      <View style={styles.picture}>
+        <FishArt species={species} widthPt={64} />
+      </View>
       <View style={styles.middle}>
         <View style={styles.words}>
           <Type variant="strong" style={styles.name}>
@@ -48,7 +52,6 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
-    minHeight: 56,
     padding: SPACE.sm,
     borderWidth: 2,
     borderColor: colors.surface,
@@ -56,7 +59,8 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   chosen: { borderColor: colors.link },
-  middle: { flex: 1, gap: SPACE.xs, paddingRight: SPACE.xs },
+  picture: { padding: SPACE.xs, borderRadius: RADIUS.control, backgroundColor: colors.shallows },
+  middle: { flex: 1, gap: SPACE.xs },
   words: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   name: { flex: 1 },
   track: { height: 6, borderRadius: 3, backgroundColor: colors.chip },
