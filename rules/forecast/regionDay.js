@@ -6,10 +6,11 @@ import {
   tidePoints,
   windPoints,
 } from '../scoring/index.js';
-import { lightAt, moonEventAt, skyEvents, solunarPeriodOf } from '../sky/index.js';
+import { lightAt, moonEventAt, solunarPeriodOf } from '../sky/index.js';
 import { tideDuring } from '../tides/index.js';
 import { HOUR_MS, monthOf, slotsOf, toIso } from '../time/index.js';
 import { roundTo } from '../wording/index.js';
+import { createRegionSky } from './regionSky.js';
 
 /**
  * @typedef {object} RegionDay
@@ -36,10 +37,7 @@ export const WEATHER_FIELDS = [
   'thunder_pct',
 ];
 
-const stationColumns = (station, tideTable, slotsMs) => {
-  const endMs = slotsMs.at(-1) + HOUR_MS;
-  const curve = tideTable.curve(station.id, slotsMs[0], endMs);
-  const events = skyEvents(station, slotsMs[0], endMs);
+const stationColumns = (station, { curve, events }, slotsMs) => {
   const tides = slotsMs.map((startMs) => tideDuring(curve, startMs));
   const moonEvents = slotsMs.map((startMs) => moonEventAt(events, startMs + HOUR_MS / 2));
   const lights = slotsMs.map((startMs) => lightAt(events, startMs + HOUR_MS / 2));
@@ -74,10 +72,18 @@ const cellColumns = ({ hours }, slotsMs) => {
 export const computeRegionDay = ({ date, spots, tideTable, cells }) => {
   const slotsMs = slotsOf(date);
   const stationIds = [...new Set(spots.map((spot) => spot.nearest_station_id))];
+  const span = [slotsMs[0], slotsMs.at(-1) + HOUR_MS];
+  const skyAt = createRegionSky(spots[0], ...span);
+  const causesAt = (station) => ({
+    curve: tideTable.curve(station.id, ...span),
+    events: skyAt(station),
+  });
   return {
     date,
     hours: slotsMs.map(toIso),
-    stations: stationIds.map((id) => stationColumns(tideTable.station(id), tideTable, slotsMs)),
+    stations: stationIds
+      .map(tideTable.station)
+      .map((station) => stationColumns(station, causesAt(station), slotsMs)),
     cells: cells.map((cell) => cellColumns(cell, slotsMs)),
     spot_ids: spots.map((spot) => spot.id),
     spot_stations: spots.map((spot) => stationIds.indexOf(spot.nearest_station_id)),
