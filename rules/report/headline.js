@@ -25,46 +25,50 @@ const onTheTide = ({ veryLow }, { flow, pace, middleMs }) => {
 
 const theBite = ({ sky, tide }, window) => {
   const when = window.lowLight ? `at ${window.lowLight}` : timeOfDay(window.middleMs, sky);
-  const grade = GRADES.find(({ from }) => window.score >= from);
+  // Unknown wind earns half its points, so the score would undersell or oversell the day.
+  const grade =
+    window.weather.wind_mph === null
+      ? 'Best'
+      : GRADES.find(({ from }) => window.score >= from)?.word;
   if (!grade) return `A slow day, best ${when}`;
-  return [grade.word, 'bite', when, onTheTide(tide, window)].filter(Boolean).join(' ');
+  return [grade, 'bite', when, onTheTide(tide, window)].filter(Boolean).join(' ');
 };
 
-/** The one other thing about the day that an angler most needs to hear. */
-const theRider = ({ sky, weather }, window) => {
-  const relativeTo = ({ startMs }) => {
-    if (startMs > window.middleMs) return ' later';
-    return startMs < window.middleMs - HOUR_MS ? ' earlier' : '';
-  };
-  const worstHour = (field) => greatest(weather.hours, (hour) => hour[field]);
-  const windNote = () => {
-    const hour = worstHour('peak_mph');
-    const isThroughout = window.weather.peak_mph === hour.peak_mph;
-    return `, with ${windWords(hour)} to ${hour.peak_mph} mph${isThroughout ? '' : relativeTo(hour)}`;
-  };
+const windTo = (hour) => `${windWords(hour)} to ${hour.peak_mph} mph`;
 
-  if (weather.allDay.peak_mph >= WIND_MPH.strong) return windNote();
-  if (window.weather.thunder_pct >= THUNDER_PCT.possible) {
-    return `, but storms are ${thunderOdds(window.weather.thunder_pct)}`;
+/** The one other thing about the day that an angler most needs to hear. */
+const theRider = ({ sky }, window, { windiest, stormiest }) => {
+  const when = ({ startMs }) => {
+    const time = timeOfDay(startMs + HOUR_MS / 2, sky);
+    return time === timeOfDay(window.middleMs, sky) ? '' : ` ${time}`;
+  };
+  const windNote = () => `, with ${windTo(windiest)}${when(windiest)}`;
+  const { thunder_pct: thunderPct, air_f: airF } = window.weather;
+
+  if (windiest.peak_mph >= WIND_MPH.strong) return windNote();
+  if (thunderPct >= THUNDER_PCT.possible) return `, but storms are ${thunderOdds(thunderPct)}`;
+  if (stormiest.thunder_pct > THUNDER_PCT.possible) {
+    return `, with storms ${thunderOdds(stormiest.thunder_pct)}${when(stormiest)}`;
   }
-  if (weather.allDay.thunder_pct >= THUNDER_PCT.possible) {
-    const hour = worstHour('thunder_pct');
-    return `, with storms ${thunderOdds(hour.thunder_pct)}${relativeTo(hour)}`;
-  }
-  if (weather.allDay.peak_mph >= WIND_MPH.rough) return windNote();
-  if (window.weather.air_f !== null && window.weather.air_f <= COLD_F) return ', but dress warmly';
+  if (windiest.peak_mph >= WIND_MPH.rough) return windNote();
+  if (airF !== null && airF <= COLD_F) return ', but dress warmly';
   const moon = moonPhaseName(sky.moon.phase);
   return moon.endsWith('moon') ? `, with a ${moon.toLowerCase()}` : '';
 };
 
 /** The day in one line. Danger comes before the bite. */
 export const headlineOf = (facts, window) => {
-  const worst = greatest([window.weather, facts.weather.daytime], (span) => span.peak_mph ?? 0);
-  if (worst.peak_mph >= WIND_MPH.gale) {
-    return `Gale-force ${windWords(worst)} to ${worst.peak_mph} mph: stay off the water`;
-  }
+  const { sky, weather } = facts;
+  const fished = weather.hours.filter(
+    ({ startMs }, slot) => startMs + HOUR_MS > sky.sunriseMs || window.slots.includes(slot),
+  );
+  const windiest = greatest(fished, (hour) => hour.peak_mph ?? 0);
+  const stormiest = greatest(fished, (hour) => hour.thunder_pct ?? 0);
+
+  if (windiest.peak_mph >= WIND_MPH.gale)
+    return `Gale-force ${windTo(windiest)}: stay off the water`;
   if (window.weather.peak_mph >= WIND_MPH.strong) {
-    return `Blown out for small boats, with ${windWords(worst)} to ${worst.peak_mph} mph`;
+    return `Blown out for small boats, with ${windTo(windiest)}`;
   }
-  return theBite(facts, window) + theRider(facts, window);
+  return theBite(facts, window) + theRider(facts, window, { windiest, stormiest });
 };

@@ -7,7 +7,7 @@ export * from './replies.js';
  * @property {string} start
  * @property {string} end
  * @property {number} score
- * @property {string} why - `Rising water meets a major feeding period, with a light east breeze.`
+ * @property {string} why - `Rising water meets a major feeding period, with a gentle east breeze.`
  * @property {string | null} caution - a sentence, when thunder or strong wind falls in the window
  */
 
@@ -59,7 +59,7 @@ export * from './replies.js';
  *   period: 'major' | 'minor', start: string, end: string }[] }} [sky] - `event` keys MOON_EVENTS
  * @property {string} [species_story]
  * @property {string[]} [species] - codes of those usually biting, the ones at their peak first
- * @property {{ species: string, advice: string }[]} [lure_advice] - a sentence for each of the first five
+ * @property {{ species: string, advice: string }[]} [lure_advice] - a sentence each, for up to five
  * @property {string[]} [lures] - the same, as `Redfish: gold spoon along the mangrove edge.`
  */
 
@@ -68,7 +68,7 @@ export * from './replies.js';
  * @property {string} region
  * @property {string} computed_at
  * @property {boolean} is_sample
- * @property {string} best_date - the earliest on a tie
+ * @property {string} best_date - the highest score of the days that are not blown out
  * @property {(ReportWindow & { wind_mph: number | null, wind_dir_deg: number | null })[]} days -
  *   each day's best window and the wind during it, for seven days from today
  */

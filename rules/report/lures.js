@@ -4,14 +4,12 @@ import { COLD_F, WIND_MPH } from './weatherFacts.js';
 const ADVISED_SPECIES = 5;
 const WINTER_MONTHS = [12, 1, 2];
 const BEACH_MONTHS = [5, 6, 7, 8];
-/** In more wind than this, a surface plug is lost in the chop. */
-const TOPWATER_MPH = 8;
 
 const cuesOf = ({ month, tide, weather, sky }) => {
   const isCalmAt = (light) =>
     weather.hours.every(
       ({ wind_mph: mph }, slot) =>
-        sky.lights[slot] !== light || (mph !== null && mph <= TOPWATER_MPH),
+        sky.lights[slot] !== light || (mph !== null && mph < WIND_MPH.steady),
     );
   return {
     isWinter: WINTER_MONTHS.includes(month),
@@ -39,7 +37,7 @@ const TACTICS = {
   redfish: ({ isCold, isWindy, lowWater, flow, flowTime }) => [
     isWindy && 'cut bait on the bottom along a sheltered shore, where scent beats stirred-up water',
     isCold && 'shrimp on the bottom in creeks and under docks',
-    lowWater && `weedless paddle tail to tailing fish on the low water ${lowWater}`,
+    lowWater && `weedless paddle tail cast to tailing fish when the tide bottoms out ${lowWater}`,
     flow === 'rising' && `gold spoon along the mangrove edge as it floods ${flowTime}`,
     flow === 'falling' && `paddle tail off the ends of oyster bars as the water drops ${flowTime}`,
     'cut bait soaked beside an oyster bar, since slow water leaves them lazy',
@@ -69,7 +67,7 @@ const TACTICS = {
     'small jig on a light leader under docks and bridges',
   ],
   spanish_mackerel: ({ isWindy, flow }) => [
-    isWindy && 'white jig, which casts into the wind, wherever the water stays clean',
+    isWindy && 'white jig heavy enough for the wind, wherever the water stays clean',
     flow === 'rising' && 'silver spoon reeled fast through the passes as clean water comes in',
     'silver spoon reeled fast around bait schools and diving birds',
   ],

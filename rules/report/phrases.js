@@ -26,7 +26,7 @@ export const fishWords = (code) => speciesName(code).toLowerCase().replace('span
 /** `in the morning`, `around midday`, `after dark` */
 export const timeOfDay = (atMs, { sunriseMs, sunsetMs }) => {
   const { hour } = coastTime(atMs);
-  if (atMs < sunriseMs) return hour < 4 ? 'in the small hours' : 'before sunrise';
+  if (atMs < sunriseMs) return hour < 4 ? 'in the wee hours' : 'before sunrise';
   if (atMs > sunsetMs) return hour < 22 ? 'after sunset' : 'late at night';
   if (hour < 11) return 'in the morning';
   if (hour < 14) return 'around midday';

@@ -8,6 +8,7 @@ import { capitalised } from './phrases.js';
 import { skyStory, skyTable } from './skyStory.js';
 import { speciesStory } from './speciesStory.js';
 import { tideStory } from './tideStory.js';
+import { WIND_MPH } from './weatherFacts.js';
 import { weatherStory } from './weatherStory.js';
 import { describeWindow, findWindow } from './windowStory.js';
 
@@ -76,5 +77,8 @@ export const writeOutlook = (week) => {
     const { wind_mph: windMph, wind_dir_deg: fromDeg } = window.weather;
     return { ...describeWindow(facts, window), wind_mph: windMph, wind_dir_deg: fromDeg };
   });
-  return { best_date: greatest(days, (day) => day.score).date, days };
+  // Wind is only a fifth of the score, so a good tide could otherwise make a gale the week's pick.
+  const fishable = days.filter((day) => (day.wind_mph ?? 0) < WIND_MPH.strong);
+  const best = greatest(fishable.length > 0 ? fishable : days, (day) => day.score);
+  return { best_date: best.date, days };
 };

@@ -18,6 +18,6 @@ export const speciesStory = ({ species, month }) => {
     tell('peak', (fish) => `This is prime time for ${fish}.`),
     tell('steady', (fish) => `${fish} are usually steady.`),
     tell('arriving', (fish) => `Look for ${fish} to pick up this month.`),
-    tell('leaving', (fish) => `${fish} tend to tail off by the end of the month.`),
+    tell('leaving', (fish) => `${fish} tend to taper off by the end of the month.`),
   );
 };

@@ -2,13 +2,16 @@ import { extent, greatest, max } from 'd3-array';
 import { markersBetween, pointsBetween, tideDuring } from '../tides/index.js';
 import { HOUR_MS } from '../time/index.js';
 
-/** Below `weak` an hour earns under half of the tide's points; `strong` is one hour in six. */
+/** Below `weak` an hour earns under half of the tide's points. */
 export const TIDE_FT_PER_HOUR = { weak: 0.15, strong: 0.4 };
+
+const STRONG_RANGE_FT = 2.5;
 
 /** This far below the chart's datum, the shallowest flats are out of the water. */
 const VERY_LOW_FT = -0.35;
+const THIN_WATER_MS = 1.5 * HOUR_MS;
 
-/** A day's tide at one station. "Daylight" runs from an hour before sunrise to one after sunset. */
+/** A day's tide at one station. */
 export const tideFacts = (tideTable, stationId, { slotsMs, sky }) => {
   const [startMs, endMs] = [slotsMs[0], slotsMs.at(-1) + HOUR_MS];
   const curve = tideTable.curve(stationId, startMs, endMs);
@@ -16,8 +19,9 @@ export const tideFacts = (tideTable, stationId, { slotsMs, sky }) => {
   const hours = slotsMs.map((atMs) => ({ atMs: atMs + HOUR_MS / 2, ...tideDuring(curve, atMs) }));
   const [lowFt, highFt] = extent(pointsBetween(curve, startMs, endMs), (point) => point.heightFt);
 
-  const inDaylight = ({ atMs }) =>
-    atMs >= sky.sunriseMs - HOUR_MS && atMs <= sky.sunsetMs + HOUR_MS;
+  const isLit = ({ atMs }, spareMs) =>
+    atMs >= sky.sunriseMs - spareMs && atMs <= sky.sunsetMs + spareMs;
+  const isVeryLow = (turn) => turn.kind === 'low' && turn.heightFt <= VERY_LOW_FT;
   const rateOf = (hour) => hour.rateFtPerHour;
   const running = hours.filter(
     (hour) => hour.phase !== 'slack' && rateOf(hour) >= TIDE_FT_PER_HOUR.weak,
@@ -32,12 +36,14 @@ export const tideFacts = (tideTable, stationId, { slotsMs, sky }) => {
     endFt: curve.heightAt(endMs),
     rangeFt: highFt - lowFt,
     isWeak: running.length === 0,
-    isStrong: max(hours, rateOf) >= TIDE_FT_PER_HOUR.strong,
+    isStrong: highFt - lowFt >= STRONG_RANGE_FT && max(hours, rateOf) >= TIDE_FT_PER_HOUR.strong,
     /** The fastest hour of daylight, unless all of them are weak. */
-    bestRun: greatest(running.filter(inDaylight), rateOf) ?? null,
-    veryLow:
-      turns.find(
-        (turn) => turn.kind === 'low' && turn.heightFt <= VERY_LOW_FT && inDaylight(turn),
+    bestRun:
+      greatest(
+        running.filter((hour) => isLit(hour, 0)),
+        rateOf,
       ) ?? null,
+    /** A low that leaves the flats thin for some of the daylight. */
+    veryLow: turns.find((turn) => isVeryLow(turn) && isLit(turn, THIN_WATER_MS)) ?? null,
   };
 };

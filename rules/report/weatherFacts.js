@@ -3,7 +3,7 @@ import { weatherInSlot } from '../forecast/index.js';
 import { coastTime, HOUR_MS, toIso } from '../time/index.js';
 
 /** The sustained wind at which each kind of day begins. A gale is 34 knots. */
-export const WIND_MPH = { ripple: 5, chop: 13, rough: 18, strong: 25, gale: 39 };
+export const WIND_MPH = { ripple: 5, steady: 9, chop: 13, rough: 18, strong: 25, gale: 39 };
 
 /** The least chance of thunder that is worth a word, and the least that is called likely. */
 export const THUNDER_PCT = { possible: 20, likely: 60 };
@@ -32,9 +32,9 @@ export const sumUpWeather = (readings) => {
   const of = (reduce, field) => whole(reduce(readings, (reading) => reading[field]));
   return {
     wind_mph: of(mean, 'wind_mph'),
-    wind_low_mph: of(min, 'wind_mph'),
-    wind_high_mph: of(max, 'wind_mph'),
-    peak_mph: of(max, 'peak_mph') ?? of(max, 'wind_mph'),
+    wind_low_mph: of(min, 'wind_low_mph'),
+    wind_high_mph: of(max, 'wind_high_mph'),
+    peak_mph: of(max, 'peak_mph'),
     wind_dir_deg: prevailingDeg(readings),
     gust_mph: of(max, 'gust_mph'),
     air_f: of(mean, 'air_f'),
@@ -43,12 +43,20 @@ export const sumUpWeather = (readings) => {
   };
 };
 
+/** An hour has one wind, the mean of its cells. Lows and highs are of those hourly means. */
+const acrossCells = (readings) => {
+  const hour = sumUpWeather(
+    readings.map((reading) => ({ ...reading, peak_mph: reading.wind_mph })),
+  );
+  return { ...hour, wind_low_mph: hour.wind_mph, wind_high_mph: hour.wind_mph };
+};
+
 /** The weather over some spots: by the hour, by part of the day, and for the whole of it. */
 export const weatherFacts = (day, spots) => {
   const cells = [...new Set(spots.map((spot) => day.cells[day.spot_cells[spot]]))];
   const hours = day.hours.map((start, slot) => ({
     startMs: Date.parse(start),
-    ...sumUpWeather(cells.map((cell) => weatherInSlot(cell, slot))),
+    ...acrossCells(cells.map((cell) => weatherInSlot(cell, slot))),
   }));
   const partOfSlot = hours.map(({ startMs }) => Math.floor(coastTime(startMs).hour / PART_HOURS));
   const parts = PART_NAMES.map((name, part) => {

@@ -1,31 +1,30 @@
-import { greatest, max, min } from 'd3-array';
+import { greatest } from 'd3-array';
 import { HOUR_MS } from '../time/index.js';
 import { compassWord } from '../wording/index.js';
-import { hourWords, listed, paragraph, windWords } from './phrases.js';
+import { hourWords, listed, paragraph, windWords, withArticle } from './phrases.js';
 import { COLD_F, sumUpWeather, THUNDER_PCT, WIND_MPH } from './weatherFacts.js';
 
+const FELT_MPH = 3;
 const NOTICED_MPH = 4;
 const NOTICED_DEG = 60;
 const RAIN_PCT = 30;
 const HOT_F = 90;
 
+const isCalm = (wind) => wind.wind_high_mph < WIND_MPH.ripple;
+
 const hasShifted = (from, to) =>
-  from.wind_dir_deg !== null &&
-  to.wind_dir_deg !== null &&
+  [from, to].every((wind) => wind.wind_dir_deg !== null && !isCalm(wind)) &&
   180 - Math.abs(Math.abs(from.wind_dir_deg - to.wind_dir_deg) - 180) >= NOTICED_DEG;
 
-/** How the wind changes between two parts of the day, or null if nobody would notice. */
-const changeBetween = (from, to) => {
-  if (to.wind_mph - from.wind_mph >= NOTICED_MPH) return 'building to';
-  if (from.wind_mph - to.wind_mph >= NOTICED_MPH) return 'easing to';
-  return hasShifted(from, to) ? 'at' : null;
-};
+const hasNewSpeed = (from, to) => Math.abs(to.wind_mph - from.wind_mph) >= NOTICED_MPH;
+
+const isMuchTheSame = (from, to) => !hasNewSpeed(from, to) && !hasShifted(from, to);
 
 /** Runs of parts with much the same wind. */
 const spellsOf = (parts) =>
   parts.reduce((spells, part) => {
     const last = spells.at(-1);
-    return last && !changeBetween(sumUpWeather(last), part)
+    return last && isMuchTheSame(sumUpWeather(last), part)
       ? [...spells.slice(0, -1), [...last, part]]
       : [...spells, [part]];
   }, []);
@@ -39,25 +38,45 @@ const during = (parts) => {
   );
 };
 
-const speedOf = (parts) => {
-  const low = min(parts, (part) => part.wind_low_mph);
-  const high = max(parts, (part) => part.wind_high_mph);
-  if (high < WIND_MPH.ripple) return `under ${WIND_MPH.ripple} mph`;
-  return low === high ? `${low} mph` : `${low}–${high} mph`;
+const rangeOf = ({ wind_low_mph: low, wind_high_mph: high }) =>
+  low === high ? `${low} mph` : `${low}–${high} mph`;
+
+const speedOf = (wind) =>
+  wind.wind_low_mph < FELT_MPH ? `up to ${wind.wind_high_mph} mph` : rangeOf(wind);
+
+/** A modest wind off the land that turns onshore in the heat of the day. */
+const isSeaBreeze = (before, wind, spell) =>
+  spell[0].name === 'Afternoon' &&
+  before.wind_dir_deg < 180 &&
+  Math.abs(wind.wind_dir_deg - 270) <= 45 &&
+  wind.wind_high_mph < WIND_MPH.rough;
+
+const windChange = (first, before, spell) => {
+  const wind = sumUpWeather(spell);
+  if (isCalm(wind)) return 'dying away';
+  if (isCalm(before)) return `${withArticle(windWords(wind))} of ${speedOf(wind)}`;
+  const trend = wind.wind_mph > before.wind_mph ? 'building' : 'easing';
+  const newSpeed = `${trend} to ${rangeOf(wind)}`;
+  if (!hasShifted(before, wind)) return newSpeed;
+  if (isSeaBreeze(before, wind, spell)) return `giving way to a sea breeze of ${speedOf(wind)}`;
+  const isBack = windWords(wind) === windWords(first);
+  const swing = `swinging ${isBack ? 'back ' : ''}${compassWord(wind.wind_dir_deg)}`;
+  return hasNewSpeed(before, wind) ? `${swing} and ${newSpeed}` : `${swing} at ${speedOf(wind)}`;
 };
 
 const windCourse = (parts) => {
-  const clauses = spellsOf(parts).map((spell, i, spells) => {
-    const wind = sumUpWeather(spell);
-    const speed = `${speedOf(spell)} ${during(spell)}`;
-    if (i === 0) return `${windWords(wind)} ${speed}`;
-    const before = sumUpWeather(spells[i - 1]);
-    const change = `${changeBetween(before, spell[0])} ${speed}`;
-    if (!hasShifted(before, spell[0])) return change;
-    const shift = `going ${compassWord(spell[0].wind_dir_deg)}`;
-    return `${shift} ${change.startsWith('at') ? '' : 'and '}${change}`;
-  });
-  return `${listed(clauses, clauses.length > 2 ? ', then ' : ', ')}.`;
+  const spells = spellsOf(parts);
+  const { wind_high_mph: highMph } = sumUpWeather(parts);
+  if (spells.length > 1 && highMph < WIND_MPH.steady) {
+    return `Light, fitful wind ${during(parts)}, ${highMph} mph at most.`;
+  }
+  const first = sumUpWeather(spells[0]);
+  const opening = isCalm(first) ? 'hardly any wind' : `${windWords(first)} ${speedOf(first)}`;
+  const clauses = spells.map(
+    (spell, i) =>
+      `${i === 0 ? opening : windChange(first, sumUpWeather(spells[i - 1]), spell)} ${during(spell)}`,
+  );
+  return `${listed(clauses, ', then ')}.`;
 };
 
 const windAdvice = (parts) => {
@@ -65,10 +84,7 @@ const windAdvice = (parts) => {
   const when = (leastMph) => during(parts.filter((part) => part.peak_mph >= leastMph));
   const gusts = worst.gust_mph > worst.peak_mph ? `, gusting to ${worst.gust_mph}` : '';
   const peak = `The windiest water sees ${worst.peak_mph} mph${gusts}`;
-  const lee =
-    worst.wind_dir_deg === null
-      ? 'a sheltered shore'
-      : `a shore with land to its ${compassWord(worst.wind_dir_deg)}`;
+  const lee = `a shore that blocks the ${windWords(worst)}`;
 
   if (worst.peak_mph >= WIND_MPH.gale) {
     return `${peak}. With gale-force wind ${when(WIND_MPH.gale)}, stay off the water, the piers and the jetties.`;
@@ -79,13 +95,13 @@ const windAdvice = (parts) => {
   if (worst.peak_mph >= WIND_MPH.rough) {
     return `${peak}. Open bays will be rough ${when(WIND_MPH.rough)}, so tuck in along ${lee}.`;
   }
-  const highMph = max(parts, (part) => part.wind_high_mph);
-  if (highMph >= WIND_MPH.chop)
+  if (parts.some((part) => part.wind_high_mph >= WIND_MPH.chop)) {
     return `Expect some chop in the open; it will be calmer along ${lee}.`;
+  }
   const slick = parts.filter((part) => part.wind_mph < WIND_MPH.ripple);
-  return slick.length > 0
-    ? `Slick water ${during(slick)} makes fish wary, so go quietly and cast long.`
-    : 'That is enough ripple to hide you, and an easy drift.';
+  if (slick.length === 0) return 'That is enough ripple to hide you, and an easy drift.';
+  const spell = slick.length < parts.length ? ` ${during(slick)}` : '';
+  return `Slick water${spell} makes fish wary, so go quietly and cast long.`;
 };
 
 const windStory = ({ parts, hours }) => {
@@ -113,7 +129,7 @@ const spanOf = (hours) => {
 const stormStory = ({ hours, allDay: { thunder_pct: thunderPct, rain_pct: rainPct } }) => {
   if (thunderPct >= THUNDER_PCT.possible) {
     const span = spanOf(hours.filter((hour) => hour.thunder_pct >= THUNDER_PCT.possible));
-    return `Thunderstorms are ${thunderOdds(thunderPct)} ${span}, with the chance reaching ${thunderPct}%. Head in at the first rumble.`;
+    return `Thunderstorms are ${thunderOdds(thunderPct)} ${span} (up to ${thunderPct}%), so head in at the first rumble.`;
   }
   if (rainPct < RAIN_PCT) return null;
   return `The chance of rain reaches ${rainPct}% ${spanOf(hours.filter((hour) => hour.rain_pct >= RAIN_PCT))}.`;

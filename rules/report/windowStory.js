@@ -8,11 +8,15 @@ import { TIDE_FT_PER_HOUR } from './tideFacts.js';
 import { sumUpWeather, THUNDER_PCT, WIND_MPH } from './weatherFacts.js';
 import { thunderOdds } from './weatherStory.js';
 
-const LIGHT_BREEZE_MPH = 8;
-
 const WATER_WORDS = {
   rising: { slow: 'a slow rise', steady: 'rising water', hard: 'a hard incoming tide' },
   falling: { slow: 'a slow fall', steady: 'falling water', hard: 'a hard outgoing tide' },
+};
+const MEETING_WORDS = {
+  overhead: 'meets',
+  underfoot: 'runs through',
+  moonrise: 'catches',
+  moonset: 'overlaps',
 };
 const LIGHT_WORDS = { dawn: 'first light', dusk: 'last light' };
 
@@ -51,6 +55,7 @@ export const findWindow = ({ day, sheet, survey, basisSpots, sky, weather }, isA
     slots,
     middleMs: Date.parse(day.hours[best.slot]) + HOUR_MS,
     flow: phase === 'slack' ? null : phase,
+    isTurning: phase === 'slack',
     pace: paceOf(mean(column('rate_ft_h').flat())),
     moonEvent: Object.keys(MOON_EVENTS).find((kind) => moonEvents.includes(kind)),
     lowLight: slots.map((slot) => sky.lights[slot]).find(isLowLight),
@@ -59,19 +64,22 @@ export const findWindow = ({ day, sheet, survey, basisSpots, sky, weather }, isA
   };
 };
 
-const causes = ({ tide }, { slots, flow, pace, moonEvent, lowLight }) => {
+const causes = ({ tide }, { slots, flow, isTurning, pace, moonEvent, lowLight }) => {
   const moon = moonEvent && `a ${MOON_EVENTS[moonEvent].period} feeding period`;
   const light = LIGHT_WORDS[lowLight];
   const sky = [moon, light].filter(Boolean).join(' at ');
   if (!flow) {
-    const water = pace === 'slow' ? 'little moving water' : 'a tide on the turn';
-    return sky ? `${sky} makes up for ${water}` : `these hours score best even on ${water}`;
+    const unsettled = isTurning ? 'a turning tide' : 'patchy flow';
+    const water = pace === 'slow' ? 'little moving water' : unsettled;
+    return sky
+      ? `${sky} makes up for ${water}`
+      : 'nothing much lines up, but these hours score best';
   }
   // A region's tides run hours apart, so the curve beside these words may show something else.
-  const isAsDrawn = slots.some((slot) => tide.hours[slot].phase === flow);
+  const isAsDrawn = slots.every((slot) => tide.hours[slot].phase === flow);
   const water = `${WATER_WORDS[flow][pace]}${isAsDrawn ? '' : ' at most spots'}`;
   if (!sky) return `${water} carries the bite`;
-  return `${water} ${moon ? 'meets' : 'lines up with'} ${sky}`;
+  return `${water} ${MEETING_WORDS[moonEvent] ?? 'comes at'} ${sky}`;
 };
 
 const windEnding = (weather) => {
@@ -79,7 +87,7 @@ const windEnding = (weather) => {
   if (mph === null) return '. The wind is unknown.';
   if (mph < WIND_MPH.ripple) return ', with barely a ripple.';
   if (mph >= WIND_MPH.chop) return `, despite ${withArticle(windWords(weather))} of ${mph} mph.`;
-  return `, with a ${mph <= LIGHT_BREEZE_MPH ? 'light' : 'steady'} ${windWords(weather, 'breeze')}.`;
+  return `, with a ${mph < WIND_MPH.steady ? 'gentle' : 'steady'} ${windWords(weather, 'breeze')}.`;
 };
 
 const cautionFor = ({ peak_mph: peakMph, thunder_pct: thunderPct }) => {
