@@ -22,3 +22,8 @@ export const baseChart = lazyValue(async () => {
 export const habitatChart = lazyValue(
   async () => (await import('@grassline/chart/generated/habitat.json')).default,
 );
+
+/** Boat ramps and paddle launches. */
+export const launchSites = lazyValue(
+  async () => (await import('@grassline/chart/snapshot/launches.json')).default,
+);

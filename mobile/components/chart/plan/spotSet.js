@@ -37,5 +37,3 @@ export const createSpotSet = (features) => {
     },
   };
 };
-
-export const NO_SPOTS = createSpotSet([]);

@@ -1,0 +1,54 @@
+import { tideTable } from '@grassline/chart/stations.js';
+import { regionAt } from '@grassline/chart/steps/gazetteer/regions.js';
+import { REGIONS } from '@grassline/rules/regions';
+import { useState } from 'react';
+import Swatch from '../../components/chart/Swatch.jsx';
+import ListRow from '../../components/ui/ListRow.jsx';
+import Segments from '../../components/ui/Segments.jsx';
+import Sheet from '../../components/ui/Sheet.jsx';
+import { useLazyValue } from '../../hooks/useLazyValue.js';
+import { baseChart, habitatChart, launchSites } from '../../services/chartData.js';
+import { CLOSURE_NAMES } from './place-sheet.jsx';
+
+const SECTIONS = [
+  { value: 'station', label: 'Tide stations' },
+  { value: 'launch', label: 'Launches' },
+  { value: 'reef', label: 'Reefs' },
+  { value: 'closed', label: 'Closed water' },
+];
+const LAUNCH_NAMES = { ramp: 'Boat ramp', paddle: 'Paddle launch' };
+
+/** The chart's symbols as lists from north to south, for those who cannot see or find them. */
+const DirectorySheet = ({ region, onOpen, onClose }) => {
+  const [section, setSection] = useState('station');
+  const places = {
+    station: tideTable.stations,
+    launch: useLazyValue(launchSites),
+    reef: useLazyValue(habitatChart)?.reefs,
+    closed: useLazyValue(baseChart)?.closedWaters.map(({ properties }) => properties),
+  };
+  const rows = (places[section] ?? [])
+    .filter((place) => regionAt(place) === region)
+    .sort((a, b) => b.lat - a.lat)
+    .map((place) => ({ kind: section === 'launch' ? place.kind : section, place }));
+
+  return (
+    <Sheet isOpen title={`Around ${REGIONS[region].name}`} onClose={onClose}>
+      <Segments label="Kind of place" options={SECTIONS} value={section} onChange={setSection} />
+      {rows.map(({ kind, place }) => (
+        <ListRow
+          key={place.id}
+          leading={<Swatch kind={kind} />}
+          title={place.name}
+          detail={LAUNCH_NAMES[kind] ?? CLOSURE_NAMES[place.rule]}
+          onPress={() => {
+            onClose();
+            onOpen({ kind, place });
+          }}
+        />
+      ))}
+    </Sheet>
+  );
+};
+
+export default DirectorySheet;

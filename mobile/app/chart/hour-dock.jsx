@@ -1,0 +1,144 @@
+import { solunarPeriodOf } from '@grassline/rules/sky';
+import { slotsOf, slotStartOf } from '@grassline/rules/time';
+import { formatWind, SOLUNAR_NAMES, TIDE_PHASE_NAMES } from '@grassline/rules/wording';
+import { useNavigation } from '@react-navigation/native';
+import { memo, useMemo } from 'react';
+import { View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import HourStrip from '../../components/chart/HourStrip.jsx';
+import { OWN_LAYER } from '../../components/chart/Pane.jsx';
+import { slotLabels } from '../../components/chart/slotLabels.js';
+import { joinFacts } from '../../components/places/spotWords.js';
+import { describeSpan } from '../../components/today/timeWords.js';
+import Chip from '../../components/ui/Chip.jsx';
+import Type from '../../components/ui/Type.jsx';
+import { RADIUS, SHADOWS, SPACE } from '../../config/theme.js';
+import { useShownSlotMs } from '../../hooks/useShownSlotMs.js';
+import { themedStyles } from '../../hooks/useTheme.js';
+import { choiceCleared, slotChosen } from '../../store/forecast/choice.js';
+import { selectNowMs } from '../../store/lifecycle.js';
+import { selectHasPro } from '../../store/session/index.js';
+import DayPicker from '../shared/day-picker.jsx';
+
+const DAY_PICKER = <DayPicker />;
+
+/** `Rising · E 8 mph · Major period` */
+const describeHour = (hourly, slot, spotId) => {
+  const tide = hourly?.views[slot].tideOf(spotId);
+  if (!tide) return 'No scores for this hour';
+  const { moonEvent } = hourly.breakdownOf(spotId, slot);
+  return joinFacts([
+    TIDE_PHASE_NAMES[tide.phase],
+    formatWind(hourly.views[slot].weatherOf(spotId)),
+    moonEvent && SOLUNAR_NAMES[solunarPeriodOf(moonEvent)],
+  ]);
+};
+
+const Caption = ({ title, detail, children }) => {
+  const styles = useStyles();
+  return (
+    <View style={styles.head}>
+      <View style={styles.words}>
+        <Type variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {title}
+        </Type>
+        <Type variant="detail" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {detail}
+        </Type>
+      </View>
+      {children}
+      {DAY_PICKER}
+    </View>
+  );
+};
+
+const NowChip = memo(function NowChip() {
+  const dispatch = useDispatch();
+  return <Chip label="Now" onPress={() => dispatch(choiceCleared())} />;
+});
+
+const Hours = ({ forecast, slotsMs, nowMs, spots, centralSpotId }) => {
+  const dispatch = useDispatch();
+  const slotMs = useShownSlotMs();
+  const slot = Math.max(slotsMs.indexOf(slotMs), 0);
+  const hourly = forecast?.hourly;
+
+  const scores = useMemo(() => {
+    // Reading every hour now leaves a scrub nothing to add up.
+    hourly?.views.forEach(spots.scoresIn);
+    return hourly?.shapeOf(spots.entries.map(({ spot }) => spot.id)) ?? null;
+  }, [hourly, spots]);
+
+  return (
+    <>
+      <Caption
+        title={slotLabels(slotsMs).names[slot]}
+        detail={describeHour(hourly, slot, centralSpotId)}
+      >
+        {slotMs !== slotStartOf(nowMs) && <NowChip />}
+      </Caption>
+      <HourStrip
+        slotsMs={slotsMs}
+        scores={scores}
+        selectedMs={slotMs}
+        onSelect={(chosenMs) => dispatch(slotChosen(chosenMs))}
+        nowMs={nowMs}
+        window={forecast?.window}
+      />
+    </>
+  );
+};
+
+const WindowOnly = ({ forecast, slotsMs, nowMs }) => {
+  const navigation = useNavigation();
+  const best = forecast?.window;
+  return (
+    <>
+      <Caption
+        title={best ? describeSpan(best) : 'No window yet'}
+        detail={joinFacts(['Best window today', best?.endMs <= nowMs && 'passed'])}
+      />
+      <HourStrip
+        isLocked
+        slotsMs={slotsMs}
+        nowMs={nowMs}
+        window={best}
+        onUnlock={() => navigation.navigate('Paywall', { feature: 'hours' })}
+      />
+    </>
+  );
+};
+
+/**
+ * The card at the foot of the chart: the hour that colours it, the day and the hour strip.
+ *
+ * @param {object} props
+ * @param {string} props.date
+ * @param {object | null} props.forecast
+ * @param {object} props.spots - the spot set whose median the bars show
+ * @param {string} [props.centralSpotId] - the spot whose tide and wind the caption gives
+ */
+const HourDock = ({ date, ...props }) => {
+  const Face = useSelector(selectHasPro) ? Hours : WindowOnly;
+  const slotsMs = useMemo(() => slotsOf(date), [date]);
+  return (
+    <View style={useStyles().dock}>
+      <Face slotsMs={slotsMs} nowMs={useSelector(selectNowMs)} {...props} />
+    </View>
+  );
+};
+
+const useStyles = themedStyles((colors) => ({
+  dock: {
+    gap: 2,
+    paddingVertical: 6,
+    paddingHorizontal: SPACE.md,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+    ...SHADOWS.floating,
+  },
+  head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  words: { flex: 1, ...OWN_LAYER },
+}));
+
+export default memo(HourDock);

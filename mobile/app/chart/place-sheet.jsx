@@ -1,0 +1,75 @@
+import { formatFeet } from '@grassline/rules/wording';
+import ListRow from '../../components/ui/ListRow.jsx';
+import Notice from '../../components/ui/Notice.jsx';
+import Sheet from '../../components/ui/Sheet.jsx';
+import TapButton from '../../components/ui/TapButton.jsx';
+import Type from '../../components/ui/Type.jsx';
+
+export const CLOSURE_NAMES = {
+  no_entry: 'No entry',
+  no_entry_where_posted: 'No entry where posted',
+  no_stopping: 'No stopping or anchoring',
+  no_landing: 'No landing',
+};
+
+const ClosedWater = ({ water }) => (
+  <>
+    <Notice kind="error" icon="ban-outline" lead={CLOSURE_NAMES[water.rule]} />
+    <Type>{water.summary}</Type>
+    <ListRow icon="calendar-outline" title="When" detail={water.season} />
+    <ListRow icon="document-text-outline" title="The rule" detail={water.citation} />
+    <Type variant="detail" tone="muted">
+      The chart shows roughly where it is. Signs and markers on the water decide.
+    </Type>
+  </>
+);
+
+const Reef = ({ reef, atlas, onOpenSpot }) => {
+  const spot = atlas?.spotAt(reef);
+  return (
+    <>
+      <Type tone="muted">An artificial reef in the state’s inventory.</Type>
+      <ListRow
+        icon="arrow-down-outline"
+        title="Depth"
+        value={reef.depth_ft === null ? 'Not recorded' : formatFeet(reef.depth_ft, 0)}
+      />
+      <ListRow
+        icon="construct-outline"
+        title="Last added to"
+        value={String(reef.last_deployed_year ?? 'Not recorded')}
+      />
+      <ListRow
+        icon="navigate-outline"
+        title="Position"
+        detail={`${reef.lat.toFixed(4)}° N, ${(-reef.lon).toFixed(4)}° W`}
+      />
+      {spot?.type === 'reef' && (
+        <TapButton label="See its forecast" onPress={() => onOpenSpot(spot)} />
+      )}
+    </>
+  );
+};
+
+/**
+ * Explains a closed water or a reef.
+ * @param {{ opener: ReturnType<import('./usePlaceOpener.js').usePlaceOpener>, atlas: object | null }} props
+ */
+const PlaceSheet = ({ opener: { note, closeNote, open }, atlas }) => {
+  if (!note) return null;
+  const openSpot = (place) => {
+    closeNote();
+    open({ kind: 'spot', place });
+  };
+  return (
+    <Sheet isOpen title={note.place.name} onClose={closeNote}>
+      {note.kind === 'closed' ? (
+        <ClosedWater water={note.place} />
+      ) : (
+        <Reef reef={note.place} atlas={atlas} onOpenSpot={openSpot} />
+      )}
+    </Sheet>
+  );
+};
+
+export default PlaceSheet;

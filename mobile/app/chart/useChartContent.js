@@ -1,0 +1,68 @@
+import { tideTable } from '@grassline/chart/stations.js';
+import { matchesFilters } from '@grassline/rules/spots';
+import { useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import { createSpotSet } from '../../components/chart/plan/spotSet.js';
+import { useLazyValue } from '../../hooks/useLazyValue.js';
+import { regionAtlases } from '../../services/atlases.js';
+import { baseChart, habitatChart, launchSites } from '../../services/chartData.js';
+import { selectCatches, selectHomeSpotIds } from '../../store/logbook/index.js';
+
+const NOT_WANTED = { current: undefined };
+
+const marksOf = (placesByKind) =>
+  Object.entries(placesByKind).flatMap(([kind, places]) =>
+    (places || []).map((place) => ({ kind, place })),
+  );
+
+/**
+ * Gathers what the Chart tab draws, loading a layer's data only once it is turned on.
+ * @returns {{ atlas: object | null, spots: object, homeFeatures: object[], content: object | null }}
+ */
+export const useChartContent = ({ region, filters, layers, position }) => {
+  const wants = (...names) => names.some((name) => layers.includes(name));
+  const base = useLazyValue(baseChart);
+  const atlas = useLazyValue(regionAtlases[region]);
+  const habitat = useLazyValue(wants('seagrass', 'oysters', 'reefs') ? habitatChart : NOT_WANTED);
+  const launches = useLazyValue(wants('ramps', 'paddle') ? launchSites : NOT_WANTED);
+  const catches = useSelector((state) => wants('catches') && selectCatches(state));
+  const homeSpotIds = useSelector(selectHomeSpotIds);
+
+  const spots = useMemo(
+    () =>
+      createSpotSet(
+        atlas?.features.filter(({ properties }) => matchesFilters(properties, filters)) ?? [],
+      ),
+    [atlas, filters],
+  );
+  const homeFeatures = useMemo(
+    () => homeSpotIds.map((spotId) => atlas?.feature(spotId)).filter(Boolean),
+    [atlas, homeSpotIds],
+  );
+
+  const content = useMemo(() => {
+    if (!base) return null;
+    const isOn = (layer) => layers.includes(layer);
+    const launchesOf = (kind) => launches?.filter((launch) => launch.kind === kind);
+    const ownMarks = marksOf({
+      me: position && [position],
+      home: homeFeatures.map(({ properties }) => properties),
+      catch: catches,
+    });
+    const layerMarks = marksOf({
+      station: isOn('stations') && tideTable.stations,
+      ramp: isOn('ramps') && launchesOf('ramp'),
+      reef: isOn('reefs') && habitat?.reefs,
+      paddle: isOn('paddle') && launchesOf('paddle'),
+    });
+    return {
+      ...base,
+      spots,
+      marks: [...ownMarks, ...base.marks, ...layerMarks],
+      seagrass: isOn('seagrass') ? habitat : null,
+      oysters: isOn('oysters') ? habitat : null,
+    };
+  }, [base, spots, layers, habitat, launches, catches, homeFeatures, position]);
+
+  return { atlas, spots, homeFeatures, content };
+};

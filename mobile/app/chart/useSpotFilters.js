@@ -1,0 +1,28 @@
+import { useCallback, useMemo, useState } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { accessChosen, selectAccess } from '../../store/preferences.js';
+
+export const NO_KINDS = { types: [], species: [] };
+
+/** A list with the value added, or without it if it was there. */
+export const toggled = (list, value) =>
+  list.includes(value) ? list.filter((each) => each !== value) : [...list, value];
+
+/**
+ * The chart's filters, as `matchesFilters` takes them, and a function that changes some. Access is
+ * the angler's remembered answer; types and species last until the app closes.
+ */
+export const useSpotFilters = () => {
+  const dispatch = useDispatch();
+  const access = useSelector(selectAccess);
+  const [kinds, setKinds] = useState(NO_KINDS);
+
+  const change = useCallback(
+    ({ access: newAccess, ...newKinds }) => {
+      if (newAccess) dispatch(accessChosen(newAccess));
+      setKinds((was) => ({ ...was, ...newKinds }));
+    },
+    [dispatch],
+  );
+  return [useMemo(() => ({ access, ...kinds }), [access, kinds]), change];
+};

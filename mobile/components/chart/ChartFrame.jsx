@@ -1,0 +1,61 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { COLUMN, SPACE, TARGET_PT } from '../../config/theme.js';
+import { OWN_LAYER } from './Pane.jsx';
+import { useSize } from './useSize.js';
+
+const BUTTONS = { width: TARGET_PT + SPACE.md, height: 4 * (TARGET_PT + SPACE.sm) };
+
+/**
+ * Floats controls over a chart, and tells the chart what they cover.
+ *
+ * @param {object} props
+ * @param {React.ReactNode} props.top
+ * @param {React.ReactNode} props.buttons - down the right side, in a second column if room is short
+ * @param {React.ReactNode} props.bottom
+ * @param {(insets: import('./plan/planView.js').Insets) => React.ReactNode} props.children
+ */
+const ChartFrame = ({ top, buttons, bottom, children }) => {
+  const [topSize, onTopLayout] = useSize();
+  const [bottomSize, onBottomLayout] = useSize();
+  const corner = buttons ? BUTTONS : undefined;
+  const insets = useMemo(
+    () => topSize && bottomSize && { top: topSize.height, bottom: bottomSize.height, corner },
+    [topSize, bottomSize, corner],
+  );
+
+  return (
+    <View style={styles.frame}>
+      {insets && children(insets)}
+      <View style={[StyleSheet.absoluteFill, styles.controls]}>
+        <View onLayout={onTopLayout} style={styles.top}>
+          {top}
+        </View>
+        <View style={styles.buttons}>{buttons}</View>
+        <View onLayout={onBottomLayout} style={styles.bottom}>
+          {bottom}
+        </View>
+      </View>
+    </View>
+  );
+};
+
+const FLOATING = { pointerEvents: 'box-none', ...OWN_LAYER };
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: 'hidden' },
+  controls: { pointerEvents: 'box-none' },
+  top: FLOATING,
+  buttons: {
+    ...FLOATING,
+    flex: 1,
+    flexWrap: 'wrap-reverse',
+    alignContent: 'flex-start',
+    gap: SPACE.sm,
+    marginTop: 6,
+    marginHorizontal: SPACE.sm,
+  },
+  bottom: { ...FLOATING, ...COLUMN, flexShrink: 1, gap: 6, padding: SPACE.sm, paddingTop: 0 },
+});
+
+export default ChartFrame;
