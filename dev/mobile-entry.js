@@ -2,6 +2,7 @@ import Shell from '@grassline/mobile/Shell.jsx';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
+import TestStore from './stand-ins/billing/TestStore.jsx';
 
 /** The API runs beside Expo, so a phone finds it at the host that served the bundle. */
 const addressAtPort = (port) => {
@@ -13,6 +14,10 @@ const addressAtPort = (port) => {
 // Unset in the build for browser tests, which the API itself serves.
 const apiPort = process.env.EXPO_PUBLIC_DEV_API_PORT;
 
-const DevelopmentApp = () => <Shell serverAddress={apiPort && addressAtPort(apiPort)} />;
+const DevelopmentApp = () => (
+  <TestStore>
+    {(billing) => <Shell serverAddress={apiPort && addressAtPort(apiPort)} billing={billing} />}
+  </TestStore>
+);
 
 registerRootComponent(DevelopmentApp);
