@@ -1,7 +1,7 @@
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
-import { useColorScheme } from 'react-native';
+import { Platform, useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import Onboarding from './app/onboarding/index.jsx';
 import CrashGuard from './components/ui/CrashGuard.jsx';
@@ -15,6 +15,10 @@ import { lazyValue } from './services/lazyValue.js';
 
 // Navigation, the store and the chart stay out of the way of the first paint.
 const mainModule = lazyValue(() => import('./app/main.jsx'));
+
+// Whoever follows a mailed link into a new browser has met the app already. The path is spelled out
+// because the rules that hold it would load before the first paint.
+const OPENED_BY_MAIL = Platform.OS === 'web' && window.location.pathname === '/sign-in/link';
 
 const LazyMain = (props) => {
   const main = useLazyValue(mainModule);
@@ -38,6 +42,8 @@ const Shell = ({ serverAddress, billing }) => {
     setWantsAccount(choice === 'account');
     remember({ isOnboarded: true });
   };
+
+  if (OPENED_BY_MAIL && preferences?.isOnboarded === false) remember({ isOnboarded: true });
 
   const isReady = preferences !== null && (hasFonts || fontFailure !== null);
   useEffect(() => {

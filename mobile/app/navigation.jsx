@@ -10,6 +10,7 @@ import { use } from 'react';
 import CrashGuard from '../components/ui/CrashGuard.jsx';
 import { PALETTES } from '../config/theme.js';
 import { SchemeContext } from '../hooks/useTheme.js';
+import Farewell from './account/farewell.jsx';
 import { ACCOUNT_SCREENS } from './account/screens.js';
 import BadgeCelebration from './log/badge-celebration.jsx';
 import { LOG_SCREENS } from './log/screens.js';
@@ -69,6 +70,7 @@ const Navigation = ({ wantsAccount }) => {
         ))}
       </Stack.Navigator>
       <BadgeCelebration />
+      <Farewell />
     </NavigationContainer>
   );
 };

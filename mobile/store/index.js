@@ -4,6 +4,7 @@ import { lifecycleSlice, startingLifecycle } from './lifecycle.js';
 import { listenForLogbook, logbookSlices } from './logbook/index.js';
 import { listenForPreferences, preferencesSlice } from './preferences.js';
 import { listenForSession, sessionSlices } from './session/index.js';
+import { listenForDeletion } from './session/leaving.js';
 
 /**
  * @param {object} options
@@ -16,6 +17,7 @@ export const createStore = ({ services, preferences }) => {
     listenForPreferences,
     listenForSession,
     listenForLogbook,
+    listenForDeletion,
     listenForForecasts,
   ]) {
     listen(listeners.startListening);

@@ -40,23 +40,30 @@ export const deliverLogout =
     } catch {}
   };
 
-/** Signs out at once, with or without a connection. */
-export const logOut =
-  () =>
-  async (dispatch, getState, { http, secrets }) => {
-    const logout = { refresh_token: selectTokens(getState()).refresh };
-    dispatch(sessionClosed());
-    await secrets.write(UNSENT_LOGOUT_KEY, logout).then(
+const revoke =
+  ({ refresh }) =>
+  (dispatch, _, { http, secrets }) => {
+    const logout = { refresh_token: refresh };
+    return secrets.write(UNSENT_LOGOUT_KEY, logout).then(
       () => dispatch(deliverLogout()),
       () => postLogout(http, logout).catch(() => {}),
     );
   };
 
+/** Signs out at once, with or without a connection. */
+export const logOut = () => async (dispatch, getState) => {
+  const tokens = selectTokens(getState());
+  if (!tokens) return;
+  dispatch(sessionClosed());
+  await dispatch(revoke(tokens));
+};
+
 /** Signs in with a grant from the server, in place of whoever was signed in. */
 export const openSession =
   (grant) =>
   (dispatch, getState, { nowMs }) => {
-    if (selectTokens(getState())) dispatch(logOut());
+    const held = selectTokens(getState());
+    dispatch(held?.userId === grant.user.id ? revoke(held) : logOut());
     dispatch(regionChosen(grant.user.region));
     dispatch(
       sessionOpened({ user: grant.user, phoneTimeMs: nowMs(), tokens: tokensFrom(grant, nowMs()) }),

@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import Sheet from '../../components/ui/Sheet.jsx';
+import TapButton from '../../components/ui/TapButton.jsx';
+import Type from '../../components/ui/Type.jsx';
+import { sharing } from '../../services/device/sharing.js';
+import { farewellSeen, selectFarewell } from '../../store/session/slice.js';
+import { LOG_SCREENS } from '../log/screens.js';
+import { leaveScreens } from './leave-screens.js';
+import { ACCOUNT_SCREENS } from './screens.js';
+
+const MEMBERS_SCREENS = [
+  ...LOG_SCREENS,
+  ...ACCOUNT_SCREENS.filter(({ isForMembers }) => isForMembers),
+].map(({ name }) => name);
+
+const WORDS = {
+  refused: {
+    title: 'You’ve been signed out',
+    text: 'Anything not yet sent is kept on this phone until you sign in again.',
+  },
+  deleted: {
+    title: 'Your account is deleted',
+    text: 'Your catches, photos and everything else in it are gone from our server and this phone.',
+  },
+};
+
+/** When the server ends a session, steps back out of the member's own screens and says why. */
+const Farewell = () => {
+  const dispatch = useDispatch();
+  const navigation = useNavigation();
+  const farewell = useSelector(selectFarewell);
+
+  useEffect(() => {
+    if (!farewell) return;
+    const { routes } = navigation.getRootState();
+    if (routes.length > 1) leaveScreens(navigation, MEMBERS_SCREENS);
+    sharing.clear();
+  }, [farewell, navigation]);
+
+  if (!farewell) return null;
+  const close = () => dispatch(farewellSeen());
+  const returnToLogIn = () => {
+    close();
+    navigation.navigate('LogIn');
+  };
+  return (
+    <Sheet isOpen title={WORDS[farewell].title} onClose={close}>
+      <Type tone="muted">{WORDS[farewell].text}</Type>
+      {farewell === 'refused' ? (
+        <TapButton label="Sign in again" onPress={returnToLogIn} />
+      ) : (
+        <TapButton label="Done" onPress={close} />
+      )}
+    </Sheet>
+  );
+};
+
+export default Farewell;
