@@ -4,7 +4,7 @@ export const SKY_COLORS = {
     moonLit: '#FFF4CC',
     moonShadow: '#34495E',
     moonEdge: '#34495E',
-    night: 'rgba(45, 55, 72, 0.09)',
+    night: 'rgba(2, 62, 102, 0.11)',
     window: 'rgba(47, 163, 82, 0.26)',
   },
   dark: {

@@ -1,8 +1,9 @@
 import { isForecastExpired, readForecast } from '@grassline/rules/forecast';
 import { forecastDates } from '@grassline/rules/plan';
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { useSelector } from 'react-redux';
-import { forecastApi, selectViewer } from '../store/forecast/index.js';
+import { useCallback } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { forecastApi, refreshForecasts, selectViewer } from '../store/forecast/index.js';
 import { selectIsOnline, selectNowMs, selectToday } from '../store/lifecycle.js';
 
 /**
@@ -26,7 +27,9 @@ const statusOf = ({ kept, failure, isExpired }) => {
   return failure ?? (kept ? 'ready' : 'loading');
 };
 
-const useStanding = ({ kept, error, refetch }, computedAt) => {
+const useStanding = ({ kept, error }, computedAt) => {
+  const dispatch = useDispatch();
+  const refresh = useCallback(() => dispatch(refreshForecasts()), [dispatch]);
   const isOnline = useSelector(selectIsOnline);
   const isExpired = useSelector(
     (state) => Boolean(kept) && isForecastExpired(computedAt, selectNowMs(state)),
@@ -36,7 +39,7 @@ const useStanding = ({ kept, error, refetch }, computedAt) => {
     status: statusOf({ kept, failure: isOnline ? error : 'offline', isExpired }),
     computedAtMs: kept ? Date.parse(computedAt) : null,
     isSample: Boolean(kept?.is_sample),
-    refresh: refetch,
+    refresh,
   };
 };
 

@@ -4,6 +4,7 @@ import { SOLUNAR_NAMES } from '@grassline/rules/wording';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../config/theme.js';
+import Story from '../today/Story.jsx';
 import { describeSpan, describeTime } from '../today/timeWords.js';
 import Card from '../ui/Card.jsx';
 import ListRow from '../ui/ListRow.jsx';
@@ -53,7 +54,7 @@ const SkyCard = ({ position, date, story }) => {
         title={moonPhaseName(moon.phase)}
         detail={`${Math.round(moon.fraction * 100)}% lit`}
       />
-      {Boolean(story) && <Type>{story}</Type>}
+      <Story text={story} />
       <TileGrid tiles={tiles} />
       {events
         .filter(({ kind }) => kind in MOON_EVENTS)

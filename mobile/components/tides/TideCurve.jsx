@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { SPACE } from '../../config/theme.js';
 import { themedStyles } from '../../hooks/useTheme.js';
 import { withZone } from '../../services/device/zone.js';
+import { useSize } from '../chart/useSize.js';
 import Type from '../ui/Type.jsx';
 import TideDrawing from './TideDrawing.jsx';
 import { plotTide } from './tidePlot.js';
@@ -54,7 +55,8 @@ const TideCurve = ({
   isInteractive = false,
 }) => {
   const styles = useStyles();
-  const [widthPt, setWidthPt] = useState(0);
+  const [size, onLayout] = useSize();
+  const widthPt = size?.width ?? 0;
   const [touchedMs, setTouchedMs] = useState();
 
   const curve = useMemo(
@@ -68,10 +70,7 @@ const TideCurve = ({
 
   const isInSpan = (atMs) => atMs >= startMs && atMs <= endMs;
   const picture = (
-    <View
-      style={{ height: heightPt }}
-      onLayout={({ nativeEvent }) => setWidthPt(nativeEvent.layout.width)}
-    >
+    <View style={{ height: heightPt }} onLayout={onLayout}>
       {plot && <TideDrawing plot={plot} highlight={highlight} />}
       {plot && isInSpan(markMs) && <Pin plot={plot} atMs={markMs} />}
       {plot && isInSpan(touchedMs) && <Pin plot={plot} atMs={touchedMs} isCursor />}

@@ -1,5 +1,5 @@
 import { Fragment, memo, use } from 'react';
-import Svg, { Circle, Line, Path, Rect, Text } from 'react-native-svg';
+import Svg, { Circle, Path, Rect, Text } from 'react-native-svg';
 import { SKY_COLORS } from '../../config/skyColors.js';
 import { FONTS } from '../../config/theme.js';
 import { SchemeContext, useColors } from '../../hooks/useTheme.js';
@@ -27,21 +27,12 @@ const TideDrawing = ({ plot, highlight }) => {
   const sky = SKY_COLORS[use(SchemeContext)];
   return (
     <Svg aria-hidden pointerEvents="none" width={plot.widthPt} height={plot.heightPt}>
-      <Path d={plot.water} fill={colors.plotFill} />
       {plot.nights.map((night) => (
-        <Rect key={night.x} {...night} height={plot.floorY} fill={sky.night} />
+        <Rect key={night.x} {...night} height={plot.floorY} rx={6} fill={sky.night} />
       ))}
+      <Path d={plot.water} fill={colors.plotFill} fillOpacity={0.85} />
       {highlight && (
-        <Rect {...plot.bandOf(highlight)} height={plot.floorY} rx={4} fill={sky.window} />
-      )}
-      {plot.zeroY !== null && (
-        <Line
-          x2={plot.widthPt}
-          y1={plot.zeroY}
-          y2={plot.zeroY}
-          stroke={colors.fieldBorder}
-          strokeDasharray="2 4"
-        />
+        <Rect {...plot.bandOf(highlight)} height={plot.floorY} rx={6} fill={sky.window} />
       )}
       <Path d={plot.line} fill="none" stroke={colors.plotLine} strokeWidth={2.5} />
       {plot.turns.map(({ atMs, x, y }) => (

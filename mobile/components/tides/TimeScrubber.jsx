@@ -1,18 +1,10 @@
 import { HOUR_MS, MINUTE_MS } from '@grassline/rules/time';
-import { Platform, View } from 'react-native';
+import { clamp } from 'es-toolkit';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { clamp } from './tidePlot.js';
+import { steppedBy } from '../ui/steppedBy.js';
 
 const TOUCH_STEP_MS = 10 * MINUTE_MS;
-const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
-const HOURS_BY_COMMAND = {
-  increment: 1,
-  decrement: -1,
-  ArrowRight: 1,
-  ArrowUp: 1,
-  ArrowLeft: -1,
-  ArrowDown: -1,
-};
 
 /**
  * Makes a plot of time into a slider: by tap, sideways drag, arrow key or screen reader. An upward
@@ -38,13 +30,6 @@ const TimeScrubber = ({ label, valueText, startMs, endMs, atMs, widthPt, onChang
     .onStart(touch)
     .onUpdate(touch);
 
-  const step = (command) => moveTo(atMs + HOURS_BY_COMMAND[command] * HOUR_MS);
-  const stepByKey = (event) => {
-    if (!(event.key in HOURS_BY_COMMAND)) return;
-    event.preventDefault();
-    step(event.key);
-  };
-
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
@@ -55,9 +40,7 @@ const TimeScrubber = ({ label, valueText, startMs, endMs, atMs, widthPt, onChang
         aria-valuemax={Math.round((endMs - startMs) / MINUTE_MS)}
         aria-valuenow={Math.round((atMs - startMs) / MINUTE_MS)}
         aria-valuetext={valueText}
-        accessibilityActions={ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) => step(nativeEvent.actionName)}
-        {...(Platform.OS === 'web' && { tabIndex: 0, onKeyDown: stepByKey })}
+        {...steppedBy((hours) => moveTo(atMs + hours * HOUR_MS))}
       >
         {children}
       </View>

@@ -11,6 +11,7 @@ import {
   slotStartOf,
 } from '@grassline/rules/time';
 import { formatFeet, roundTo } from '@grassline/rules/wording';
+import { clamp } from 'es-toolkit';
 import { withZone } from '../../services/device/zone.js';
 
 export const LINE_PT = 13;
@@ -21,8 +22,6 @@ const LABEL_GAP_PT = 8;
 const MARGIN_PT = 2 * LINE_PT + LABEL_GAP_PT;
 /** A day of weak tides is drawn flat, not stretched to look like a strong one. */
 const LEAST_RANGE_FT = 1.5;
-
-export const clamp = (value, least, most) => Math.min(most, Math.max(least, value));
 
 const nightsBetween = (station, startMs, endMs) => {
   const sun = skyEvents(station, startMs - DAY_MS, endMs + DAY_MS).filter(
@@ -95,7 +94,6 @@ export const plotTide = ({ station, curve, startMs, endMs, widthPt, heightPt }) 
     floorY,
     line,
     water: `${line}V${floorY}H0Z`,
-    zeroY: lowFt < 0 ? yOf(0) : null,
     turns,
     labels: labelsOf(turns, widthPt),
     nights: nightsBetween(station, startMs, endMs).map(bandOf),

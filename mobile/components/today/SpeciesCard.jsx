@@ -7,12 +7,13 @@ import Card from '../ui/Card.jsx';
 import Chip from '../ui/Chip.jsx';
 import ChipRow from '../ui/ChipRow.jsx';
 import Type from '../ui/Type.jsx';
+import Story from './Story.jsx';
 import WebLink from './WebLink.jsx';
 
 /** @param {{ codes: string[], month: number, story?: string }} props - the species usually biting */
 const SpeciesCard = ({ codes, month, story }) => (
   <Card title="Usually biting now">
-    {Boolean(story) && <Type>{story}</Type>}
+    <Story text={story} />
     <ChipRow style={styles.chips}>
       {codes.map((code) => (
         <Chip key={code} label={joinFacts([speciesName(code), isPeaking(code, month) && 'peak'])} />

@@ -7,6 +7,7 @@ import Card from '../ui/Card.jsx';
 import Icon from '../ui/Icon.jsx';
 import Tag from '../ui/Tag.jsx';
 import Type from '../ui/Type.jsx';
+import Story from './Story.jsx';
 import { describeAir, describeChance, describeGusts } from './weatherWords.js';
 
 /** Points the way that the wind is going. */
@@ -51,7 +52,7 @@ const WeatherCard = ({ story, parts, isSample }) => {
   const styles = useStyles();
   return (
     <Card title="Wind and weather" aside={isSample && <Tag label="Sample" />}>
-      <Type>{story}</Type>
+      <Story text={story} />
       {parts.some((part) => part.wind_mph !== null || part.air_f !== null) && (
         <View style={styles.parts}>
           {parts.map((part) => (

@@ -57,10 +57,11 @@ const OtherWindow = ({ label, window }) => {
  * @param {string} props.label
  * @param {import('@grassline/rules/report').ReportWindow} props.window
  * @param {string} props.basis - which spots it rests on
- * @param {string[]} props.tags - such as `Passed`
+ * @param {string} [props.timing] - `On now` or `Passed`
+ * @param {boolean} props.isSample
  * @param {{ label: string, window: object }[]} props.others - for those who can't make this one
  */
-const WindowHero = ({ label, window, basis, tags, others }) => {
+const WindowHero = ({ label, window, basis, timing, isSample, others }) => {
   const styles = useStyles();
   return (
     <View style={styles.hero}>
@@ -69,9 +70,7 @@ const WindowHero = ({ label, window, basis, tags, others }) => {
         <Type variant="eyebrow" tone="onBlue" isHeading style={styles.label}>
           {label}
         </Type>
-        {tags.map((tag) => (
-          <Tag key={tag} label={tag} />
-        ))}
+        {Boolean(timing) && <Tag label={timing} />}
       </View>
       <View style={styles.row}>
         <Type variant="display" tone="onBlue" style={[styles.fill, styles.hours]}>
@@ -86,6 +85,7 @@ const WindowHero = ({ label, window, basis, tags, others }) => {
         <Type variant="detail" tone="onBlue" style={styles.fill}>
           {basis}
         </Type>
+        {isSample && <Tag label="Sample" />}
       </View>
       {others.map((other) => (
         <OtherWindow key={other.label} {...other} />
@@ -108,7 +108,7 @@ const useStyles = themedStyles((colors) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   fill: { flex: 1 },
   hours: { fontSize: 32, lineHeight: 38 },
-  basis: { flexDirection: 'row', gap: 6 },
+  basis: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   other: { paddingTop: SPACE.sm, borderTopWidth: 1, borderTopColor: `${colors.onBlue}40` },
 }));
 

@@ -1,0 +1,49 @@
+import { describeSource, LAUNCH_KINDS } from '../../components/places/accessWords.js';
+import PlacePage from '../../components/places/PlacePage.jsx';
+import { joinFacts } from '../../components/places/spotWords.js';
+import Card from '../../components/ui/Card.jsx';
+import ListRow from '../../components/ui/ListRow.jsx';
+import Type from '../../components/ui/Type.jsx';
+import { launchById } from '../../services/launches.js';
+import LaunchSpots from './launch-spots.jsx';
+import UnknownPlace from './unknown-place.jsx';
+
+const NOT_RECORDED = 'Not recorded';
+const YES_OR_NO = { true: 'Yes', false: 'No' };
+
+const factsOf = (launch) =>
+  [
+    { icon: 'time-outline', title: 'Hours', value: launch.hours ?? NOT_RECORDED },
+    { icon: 'cash-outline', title: 'Fee', value: launch.fee ?? NOT_RECORDED },
+    { icon: 'boat-outline', title: 'Lanes', value: launch.lanes?.toString() },
+    { icon: 'car-outline', title: 'Trailer spaces', value: launch.trailer_spaces?.toString() },
+    { icon: 'body-outline', title: 'Restrooms', value: YES_OR_NO[launch.restrooms] },
+  ].filter(({ value }) => value);
+
+const Launch = ({ route, navigation }) => {
+  const launch = launchById(route.params.launchId);
+  if (!launch) return <UnknownPlace kind="Launch" />;
+
+  const kind = LAUNCH_KINDS[launch.kind];
+  return (
+    <PlacePage
+      chart={{ position: launch }}
+      name={launch.name}
+      icon={kind.icon}
+      facts={joinFacts([kind.name, launch.operator])}
+      onBack={navigation.goBack}
+    >
+      <Card>
+        {factsOf(launch).map((fact) => (
+          <ListRow key={fact.title} accessible {...fact} />
+        ))}
+        <Type variant="caption" tone="muted">
+          {describeSource(launch)}
+        </Type>
+      </Card>
+      <LaunchSpots launch={launch} />
+    </PlacePage>
+  );
+};
+
+export default Launch;
