@@ -1,9 +1,9 @@
-import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import Svg, { Path } from 'react-native-svg';
 import { SCORE_BANDS } from '../../config/scoreBands.js';
 import { COLUMN, SPACE } from '../../config/theme.js';
 import { useColors } from '../../hooks/useTheme.js';
+import DeepWater from '../ui/DeepWater.jsx';
 
 // Wider than any window, which shows as much of it as fits.
 const SHORE = { width: 2560, height: 40 };
@@ -34,21 +34,10 @@ const PATHS = {
 
 /** Deep blue over a grass flat, as on the app's icon. Its children are written in `onBlue`. */
 const ShoreBanner = ({ style, children }) => {
-  const skyId = useId();
-  const { aqua, blue, deepBlue } = useColors();
+  const { aqua, deepBlue } = useColors();
   return (
     <View style={[styles.banner, { backgroundColor: deepBlue }, style]}>
-      <View aria-hidden style={StyleSheet.absoluteFill}>
-        <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
-          <Defs>
-            <LinearGradient id={skyId} x1={0} y1={0} x2={0} y2={1}>
-              <Stop offset={0.2} stopColor={deepBlue} />
-              <Stop offset={1} stopColor={blue} />
-            </LinearGradient>
-          </Defs>
-          <Rect width={1} height={1} fill={`url(#${skyId})`} />
-        </Svg>
-      </View>
+      <DeepWater deepestAt="top" />
       <View style={styles.words}>{children}</View>
       <View aria-hidden>
         <Svg
