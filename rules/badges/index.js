@@ -152,9 +152,10 @@ const BADGES = [
  *
  * @param {{ catches: object[], trips: { id: string }[], homeSpotIds: string[] }} log
  * @param {{ spot: (spotId: string) => object | null }} atlas - of the whole coast
+ * @param {{ except?: string[] }} [options] - the codes of badges that need no counting
  * @returns {{ code: string, title: string, rule: string, goal: number, progress: number }[]}
  */
-export const badgeProgress = ({ catches, trips, homeSpotIds }, atlas) => {
+export const badgeProgress = ({ catches, trips, homeSpotIds }, atlas, { except = [] } = {}) => {
   const tripIds = new Set(trips.map(({ id }) => id));
   const homeIds = new Set(homeSpotIds);
   const placed = catches.map((fish) => ({
@@ -163,7 +164,7 @@ export const badgeProgress = ({ catches, trips, homeSpotIds }, atlas) => {
     isOnTrip: tripIds.has(fish.trip_id),
     isAtHome: homeIds.has(fish.spot_id),
   }));
-  return BADGES.map(({ count, ...badge }) => ({
+  return BADGES.filter(({ code }) => !except.includes(code)).map(({ count, ...badge }) => ({
     ...badge,
     progress: Math.min(badge.goal, count(placed)),
   }));

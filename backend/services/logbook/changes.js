@@ -8,6 +8,7 @@ import {
   tideAndSkyOf,
   tripCovering,
 } from '@grassline/rules/logbook';
+import { createAtlas } from '@grassline/rules/spots';
 import { MINUTE_MS } from '@grassline/rules/time';
 import { parseRecord, RecordError } from '@grassline/rules/validation';
 import { uniqBy } from 'es-toolkit';
@@ -50,18 +51,35 @@ const withoutDeletedReferences = async (writer, kind, values) => {
   return kept;
 };
 
+/** The rules that a form cannot check. */
+const checkOnServer = async (writer, kind, { stored, fields, values }) => {
+  if (kind === 'home_waters' && !atlas.spot(values.spot_id)) {
+    throw new RecordError({ spot_id: 'That spot is not on the chart' });
+  }
+  const unsaid = ['lat', 'lon'].filter((field) => !(field in fields));
+  if (kind === 'catches' && unsaid.length === 1) {
+    throw new RecordError({ [unsaid[0]]: 'Send lat and lon together' });
+  }
+  const hasNewPhoto = values.photo_key && values.photo_key !== stored?.photo_key;
+  if (hasNewPhoto && !(await writer.find('photos', { key: values.photo_key }))) {
+    throw new RecordError({ photo_key: 'That photo has not been uploaded' });
+  }
+};
+
+/** The spot that the client named, if that is within reach of the position, or else ours. */
+const spotIdOf = (position, namedId) => {
+  const named = createAtlas([atlas.feature(namedId)].filter(Boolean));
+  return (named.spotAt(position) ?? atlas.spotAt(position))?.id ?? null;
+};
+
 /** Adds what follows from the `fields` that a client named, where it left the rest unsaid. */
 const completeCatch = async (writer, { stored, fields, values }) => {
   const fish = { ...values };
-  const hasNewPhoto = fish.photo_key && fish.photo_key !== stored?.photo_key;
-  if (hasNewPhoto && !(await writer.find('photos', { key: fish.photo_key }))) {
-    throw new RecordError({ photo_key: 'That photo has not been uploaded' });
-  }
   if (stored && fish.species !== stored.species && !fields.species_source) {
     Object.assign(fish, NAMED_BY_ANGLER);
   }
-  if (!stored || hasMoved(stored, fish) || 'spot_id' in fields) {
-    fish.spot_id = (atlas.spot(fields.spot_id) ?? atlas.spotAt(fish))?.id ?? null;
+  if (!stored || hasMoved(stored, fish) || fish.spot_id !== stored.spot_id) {
+    fish.spot_id = spotIdOf(fish, fields.spot_id);
   }
   if (!stored && !('trip_id' in fields)) {
     const trips = await writer.findAll(
@@ -86,10 +104,8 @@ const applyFields = async (writer, { kind, id }, fields) => {
   const stored = await writer.find(kind, { id });
   const latestMs = writer.nowMs + CLOCK_ALLOWANCE_MS;
   const parsed = parseRecord(kind, { ...stored, ...fields }, { latestMs, stored });
-  if (kind === 'home_waters' && !atlas.spot(parsed.spot_id)) {
-    throw new RecordError({ spot_id: 'That spot is not on the chart' });
-  }
   const values = await withoutDeletedReferences(writer, kind, parsed);
+  await checkOnServer(writer, kind, { stored, fields, values });
   const row = kind === 'catches' ? await completeCatch(writer, { stored, fields, values }) : values;
 
   if (!stored) await writer.createRecords(kind, [{ ...row, id }]);

@@ -3,7 +3,17 @@ import { badgeProgress } from '@grassline/rules/badges';
 import { learnBias } from '@grassline/rules/scoring';
 import { toIso } from '@grassline/rules/time';
 import { uniq } from 'es-toolkit';
-import { conditionsOf } from './replies.js';
+import { literal } from 'sequelize';
+
+const BADGE_COLUMNS = [
+  'species',
+  'caught_at',
+  'spot_id',
+  'trip_id',
+  'released',
+  // Only filled conditions count, since those are all that the phone can see.
+  [literal('CASE WHEN weather IS NOT NULL THEN tide_and_sky END'), 'conditions'],
+];
 
 const columnsOf = (ledger, table, attributes) => ledger.findAll(table, {}, { attributes });
 
@@ -32,25 +42,16 @@ export const badgesOf = (ledger) =>
   );
 
 export const awardBadges = async (writer) => {
-  const rows = await columnsOf(writer, 'catches', [
-    'species',
-    'caught_at',
-    'spot_id',
-    'trip_id',
-    'released',
-    'tide_and_sky',
-    'weather',
-  ]);
+  const held = (await badgesOf(writer)).map(({ code }) => code);
   const log = {
-    catches: rows.map((row) => ({ ...row, conditions: conditionsOf(row) })),
+    catches: await columnsOf(writer, 'catches', BADGE_COLUMNS),
     trips: await columnsOf(writer, 'trips', ['id']),
     homeSpotIds: await homeSpotIdsOf(writer),
   };
-  const held = new Set((await badgesOf(writer)).map(({ code }) => code));
   await writer.insert(
     'user_badges',
-    badgeProgress(log, atlas)
-      .filter(({ code, progress, goal }) => progress === goal && !held.has(code))
+    badgeProgress(log, atlas, { except: held })
+      .filter(({ progress, goal }) => progress === goal)
       .map(({ code }) => ({ code, earned_at: toIso(writer.nowMs) })),
   );
 };

@@ -1,5 +1,5 @@
 import { toIso } from '@grassline/rules/time';
-import { groupBy, mapValues } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 import createError from 'http-errors';
 
 const MODEL_NAMES = {
@@ -14,8 +14,13 @@ const MODEL_NAMES = {
   photos: 'Photo',
 };
 
-const withIsoTimes = (row) =>
-  mapValues(row, (value, column) => (column.endsWith('_at') && value ? toIso(value) : value));
+// In place, since a whole log can pass through here.
+const withIsoTimes = (rows) => {
+  for (const column of Object.keys(rows[0] ?? {}).filter((name) => name.endsWith('_at'))) {
+    for (const row of rows) row[column] &&= row[column].toISOString();
+  }
+  return rows;
+};
 
 /** One user's rows, as plain objects. Every query of a log goes through here, so none can stray. */
 export const ledgerOf = ({ models }, userId, transaction) => {
@@ -23,7 +28,7 @@ export const ledgerOf = ({ models }, userId, transaction) => {
   const scoped = (where) => ({ where: { ...where, user_id: userId }, transaction });
 
   const findAll = async (table, where, options) =>
-    (await modelOf(table).findAll({ ...options, ...scoped(where), raw: true })).map(withIsoTimes);
+    withIsoTimes(await modelOf(table).findAll({ ...options, ...scoped(where), raw: true }));
 
   return {
     findAll,

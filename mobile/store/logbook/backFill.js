@@ -47,7 +47,7 @@ export const createBackFill = (log, pull) => {
   const ask = (entry) =>
     postConditions(log.http, entry.id).then(pull, (error) => {
       if (error.response?.status >= 500) return countFailure(entry);
-      if (error.response?.status === NOT_FOUND) return pull();
+      if (error.response?.status === NOT_FOUND) return pull().then(() => countFailure(entry));
       throw error;
     });
 

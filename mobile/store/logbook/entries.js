@@ -25,7 +25,7 @@ export const blankEntry = (kind, id) => ({ kind, id, edits: [] });
 
 export const deletedEntry = (kind, id) => ({ ...blankEntry(kind, id), deleted: true });
 
-const fieldsOf = ({ saved, edits }) =>
+export const fieldsOf = ({ saved, edits }) =>
   Object.assign({}, saved, ...edits.map((edit) => edit.fields));
 
 export const hasFields = (fields) => Object.keys(fields).length > 0;

@@ -1,6 +1,6 @@
 import { RECORD_KINDS } from '@grassline/rules/validation';
 import { zipObject } from 'es-toolkit';
-import { keyOf } from './entries.js';
+import { fieldsOf, keyOf } from './entries.js';
 
 // The server's copy of a catch is stored as bare values, which halves the size of a long log.
 // Phones hold logs in this order, so a name may be added at the end but never moved or removed.
@@ -8,6 +8,15 @@ const CATCH_COLUMNS = `species species_source ai_confidence length_in caught_at 
   trip_id gear_id released notes photo_key updated_at conditions`.split(/\s+/);
 const CONDITIONS_COLUMNS = `tide_ft tide_phase wind_mph wind_dir_deg air_f moon_phase solunar light
   is_sample`.split(/\s+/);
+
+/** A field that every record of a kind has held since the first release. */
+const TELLTALES = {
+  catches: 'caught_at',
+  trips: 'started_at',
+  boats: 'name',
+  gear: 'name',
+  home_waters: 'spot_id',
+};
 
 const pack = (columns, row) => row && columns.map((column) => row[column]);
 const unpack = (columns, values) => values && zipObject(columns, values);
@@ -24,9 +33,11 @@ const packEntry = ({ kind, id, ...entry }) =>
   kind === 'catches' && entry.saved ? { ...entry, saved: packCatch(entry.saved) } : entry;
 
 const unpackEntry = (kind, id, stored) => {
-  if (!stored.saved && !stored.deleted && !stored.edits[0].fields) throw new Error('Empty entry');
-  const entry = { ...stored, kind, id, edits: [...stored.edits] };
-  return kind === 'catches' && entry.saved ? { ...entry, saved: unpackCatch(entry.saved) } : entry;
+  const entry = { ...stored, kind, id };
+  if (kind === 'catches' && stored.saved) entry.saved = unpackCatch(stored.saved);
+  const isWhole = typeof fieldsOf(entry)[TELLTALES[kind]] === 'string' || entry.deleted;
+  if (!isWhole) throw new Error('The stored record has no content.');
+  return entry;
 };
 
 /**

@@ -1,0 +1,30 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { fileURLToPath, pathToFileURL } from 'node:url';
+
+/** The part of expo-file-system that the app uses, on this computer's disk. */
+export const Paths = { document: null };
+
+class Location {
+  constructor(base, ...names) {
+    this.path = path.join(fileURLToPath(base.uri ?? base), ...names);
+    this.uri = pathToFileURL(this.path).href;
+    this.name = path.basename(this.path);
+  }
+
+  get exists() {
+    return fs.existsSync(this.path);
+  }
+}
+
+export class File extends Location {
+  copy = async (target) => fs.copyFileSync(this.path, target.path, fs.constants.COPYFILE_EXCL);
+  write = (bytes) => fs.writeFileSync(this.path, bytes);
+  bytes = async () => fs.readFileSync(this.path);
+  delete = () => fs.rmSync(this.path);
+}
+
+export class Directory extends Location {
+  create = () => fs.mkdirSync(this.path, { recursive: true });
+  list = () => fs.readdirSync(this.path).map((name) => new File(this, name));
+}
