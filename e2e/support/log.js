@@ -1,0 +1,55 @@
+import sharp from 'sharp';
+import { button } from './app.js';
+
+/** On the grass off Point Pinellas, as Playwright's `geolocation`. */
+export const POINT_PINELLAS = { latitude: 27.6985, longitude: -82.645 };
+
+const exifDegrees = (degrees) => `${Math.round(Math.abs(degrees) * 10_000)}/10000 0/1 0/1`;
+
+/**
+ * A JPEG as a camera writes it.
+ * @param {{ time?: string, place?: typeof POINT_PINELLAS }} tags - `time` is such as `2026:12:05 07:30:00`
+ */
+export const cameraPhoto = ({ time, place } = {}) =>
+  sharp({ create: { width: 800, height: 600, channels: 3, background: '#C8743C' } })
+    .withExif({
+      IFD2: time ? { DateTimeOriginal: time } : {},
+      IFD3: place
+        ? {
+            GPSLatitudeRef: 'N',
+            GPSLatitude: exifDegrees(place.latitude),
+            GPSLongitudeRef: 'W',
+            GPSLongitude: exifDegrees(place.longitude),
+          }
+        : {},
+    })
+    .jpeg()
+    .toBuffer();
+
+/** Adds a JPEG from the library to the open catch form. */
+export const choosePhoto = async (page, buffer) => {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, 'Choose photo').click(),
+  ]);
+  await chooser.setFiles({ name: 'catch.jpg', mimeType: 'image/jpeg', buffer });
+};
+
+export const choice = (page, name) => page.getByRole('radio', { name, exact: true });
+
+/** A field whose value is chosen in a sheet, such as Time or Gear. */
+export const selectField = (page, label) =>
+  page.getByRole('button', { name: new RegExp(`^${label}: `) });
+
+export const catchRows = (page, species) =>
+  page.getByRole('button', { name: new RegExp(`^(Photo )?${species} `) });
+
+/** Takes away the signal, while the app's own files still load. Returns the way to restore it. */
+export const cutOffApi = async (page) => {
+  const refuse = (route) =>
+    ['xhr', 'fetch'].includes(route.request().resourceType())
+      ? route.abort('internetdisconnected')
+      : route.fallback();
+  await page.route('**', refuse);
+  return () => page.unroute('**', refuse);
+};

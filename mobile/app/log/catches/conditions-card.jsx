@@ -1,0 +1,65 @@
+import { tideTable } from '@grassline/chart/stations.js';
+import { stationOfCatch } from '@grassline/rules/logbook';
+import { dateOf, dayBounds } from '@grassline/rules/time';
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import ConditionsTiles from '../../../components/log/ConditionsTiles.jsx';
+import TideCurve from '../../../components/tides/TideCurve.jsx';
+import Card from '../../../components/ui/Card.jsx';
+import Notice from '../../../components/ui/Notice.jsx';
+import Tag from '../../../components/ui/Tag.jsx';
+import TapButton from '../../../components/ui/TapButton.jsx';
+import Type from '../../../components/ui/Type.jsx';
+import { retryConditions } from '../../../store/logbook/index.js';
+
+const Retry = ({ catchId }) => {
+  const dispatch = useDispatch();
+  const [failure, setFailure] = useState(null);
+  return (
+    <>
+      <Notice
+        kind="warning"
+        lead="Conditions failed."
+        text={failure?.message ?? 'The weather could not be fetched. Your catch is saved.'}
+      />
+      <TapButton
+        variant="tinted"
+        icon="refresh"
+        label="Retry"
+        onPress={() => dispatch(retryConditions(catchId)).catch(setFailure)}
+      />
+    </>
+  );
+};
+
+/** A catch's moment on that day's tide curve, with the wind and the moon. */
+const ConditionsCard = ({ fish, atlas }) => {
+  const atMs = Date.parse(fish.caught_at);
+  const stationId = stationOfCatch(fish, { atlas, tideTable });
+  return (
+    <Card
+      title="At that moment"
+      aside={fish.conditions?.is_sample && <Tag label="Sample weather" tone="warning" />}
+    >
+      {stationId && (
+        <>
+          <TideCurve stationId={stationId} {...dayBounds(dateOf(atMs))} markMs={atMs} />
+          <Type variant="caption" tone="muted">
+            The dot is your catch, on the predicted tide at {tideTable.station(stationId).name}.
+          </Type>
+        </>
+      )}
+      {fish.conditions && <ConditionsTiles conditions={fish.conditions} />}
+      {fish.conditions_status === 'pending' && (
+        <Notice
+          icon="time-outline"
+          lead="Conditions pending."
+          text="Tide, wind and moon are filled in once you have signal."
+        />
+      )}
+      {fish.conditions_status === 'failed' && <Retry catchId={fish.id} />}
+    </Card>
+  );
+};
+
+export default ConditionsCard;

@@ -1,0 +1,45 @@
+import { dateOf, formatDate } from '@grassline/rules/time';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../config/theme.js';
+import BadgeArt from '../art/BadgeArt.jsx';
+import Card from '../ui/Card.jsx';
+import Type from '../ui/Type.jsx';
+import FillBar from './FillBar.jsx';
+
+/** @param {{ badge: object, earnedAt?: string }} props - `badge` is one of `badgeProgress` */
+const BadgeTile = ({ badge: { code, title, rule, goal, progress }, earnedAt }) => {
+  const toGo = progress < goal ? `${progress} of ${goal}` : 'Yours at the next sync';
+  const standing = earnedAt
+    ? `Earned ${formatDate(dateOf(Date.parse(earnedAt)), 'withYear')}`
+    : toGo;
+  return (
+    <Card
+      accessible
+      role="listitem"
+      aria-label={`${title}: ${standing}. ${rule}`}
+      style={styles.tile}
+    >
+      <BadgeArt code={code} sizePt={88} isEarned={Boolean(earnedAt)} />
+      <View style={styles.words}>
+        <Type variant="strong" isCentered>
+          {title}
+        </Type>
+        <Type variant="detail" tone="muted" isCentered>
+          {rule}
+        </Type>
+      </View>
+      {!earnedAt && <FillBar share={progress / goal} style={styles.bar} />}
+      <Type variant="tag" tone={earnedAt ? 'success' : 'muted'} isCentered>
+        {standing}
+      </Type>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, flexBasis: '40%', alignItems: 'center', padding: SPACE.md },
+  words: { flexGrow: 1, alignSelf: 'stretch', gap: 2 },
+  bar: { alignSelf: 'stretch' },
+});
+
+export default BadgeTile;

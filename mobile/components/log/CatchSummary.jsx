@@ -1,0 +1,82 @@
+import { speciesName } from '@grassline/rules/species';
+import { Image } from 'expo-image';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SPACE } from '../../config/theme.js';
+import Icon from '../ui/Icon.jsx';
+import Tappable from '../ui/Tappable.jsx';
+import Type from '../ui/Type.jsx';
+import ConditionsLine from './ConditionsLine.jsx';
+import FishPlate from './FishPlate.jsx';
+import { formatInches } from './logWords.js';
+
+const NARROW_PT = 360;
+
+const Mark = ({ icon, label, tone }) => (
+  <View role="img" aria-label={label}>
+    <Icon name={icon} size={16} tone={tone} />
+  </View>
+);
+
+/**
+ * A catch in a list. Every line is cut to fit, so that all rows are the same height.
+ *
+ * @param {object} props
+ * @param {object} props.fish
+ * @param {string | null} props.photoUri - with none, the species is drawn
+ * @param {string} props.when
+ * @param {string} [props.where]
+ * @param {boolean} [props.isBest] - the angler's longest of its species
+ */
+const CatchSummary = ({ fish, photoUri, when, where, isBest = false, style, onPress }) => {
+  const fishPt = useWindowDimensions().width < NARROW_PT ? 68 : 96;
+  return (
+    <Tappable onPress={onPress} style={[styles.summary, style]}>
+      <FishPlate species={fish.species} widthPt={fishPt}>
+        {photoUri && (
+          <Image source={photoUri} accessibilityLabel="Photo" style={StyleSheet.absoluteFill} />
+        )}
+      </FishPlate>
+      <View style={styles.words}>
+        <View style={styles.line}>
+          <Type variant="cardTitle" numberOfLines={1} style={styles.fill}>
+            {speciesName(fish.species)}
+          </Type>
+          {isBest && <Mark icon="trophy" label="Personal best" tone="warningEdge" />}
+          {Boolean(fish.length_in) && (
+            <Type variant="strong" tone="link">
+              {formatInches(fish.length_in)}
+            </Type>
+          )}
+        </View>
+        {where !== undefined && (
+          <Type variant="label" numberOfLines={1}>
+            {where}
+          </Type>
+        )}
+        <View style={styles.line}>
+          <Type variant="detail" tone="muted" numberOfLines={1} style={styles.fill}>
+            {when}
+          </Type>
+          {fish.conditions?.is_sample && (
+            <Type variant="caption" tone="warning">
+              Sample
+            </Type>
+          )}
+          {fish.sync_status === 'local' && (
+            <Mark icon="cloud-upload-outline" label="Waiting to sync" tone="muted" />
+          )}
+        </View>
+        <ConditionsLine fish={fish} />
+      </View>
+    </Tappable>
+  );
+};
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', gap: SPACE.md },
+  words: { flex: 1, justifyContent: 'center' },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  fill: { flex: 1 },
+});
+
+export default CatchSummary;

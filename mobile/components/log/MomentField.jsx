@@ -1,0 +1,39 @@
+import { toIso } from '@grassline/rules/time';
+import { useState } from 'react';
+import DateTimeSheet from '../ui/DateTimeSheet.jsx';
+import SelectField from '../ui/SelectField.jsx';
+import { describeWhen } from './logWords.js';
+
+/**
+ * A date and time in a form. Other props go to the SelectField.
+ *
+ * @param {object} props
+ * @param {string | null} props.time - ISO
+ * @param {string} [props.blankText] - stands for a null time
+ * @param {string} props.today
+ * @param {(time: string) => void} props.onChange
+ */
+const MomentField = ({ label, time, blankText, today, onChange, ...field }) => {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <SelectField
+        label={label}
+        icon="time-outline"
+        value={time ? describeWhen(time, today) : blankText}
+        onPress={() => setIsOpen(true)}
+        {...field}
+      />
+      {isOpen && (
+        <DateTimeSheet
+          title={label}
+          startingMs={time && Date.parse(time)}
+          onPick={(atMs) => onChange(toIso(atMs))}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+};
+
+export default MomentField;
