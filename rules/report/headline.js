@@ -31,7 +31,9 @@ const theBite = ({ sky, tide }, window) => {
       ? 'Best'
       : GRADES.find(({ from }) => window.score >= from)?.word;
   if (!grade) return `A slow day, best ${when}`;
-  return [grade, 'bite', when, onTheTide(tide, window)].filter(Boolean).join(' ');
+  return [grade, 'bite', when, window.isAsDrawn && onTheTide(tide, window)]
+    .filter(Boolean)
+    .join(' ');
 };
 
 const windTo = (hour) => `${windWords(hour)} to ${hour.peak_mph} mph`;

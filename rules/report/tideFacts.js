@@ -5,6 +5,7 @@ import { HOUR_MS } from '../time/index.js';
 /** Below `weak` an hour earns under half of the tide's points. */
 export const TIDE_FT_PER_HOUR = { weak: 0.15, strong: 0.4 };
 
+const WEAK_DAY_FT_PER_HOUR = 0.2;
 const STRONG_RANGE_FT = 2.5;
 
 /** This far below the chart's datum, the shallowest flats are out of the water. */
@@ -23,9 +24,10 @@ export const tideFacts = (tideTable, stationId, { slotsMs, sky }) => {
     atMs >= sky.sunriseMs - spareMs && atMs <= sky.sunsetMs + spareMs;
   const isVeryLow = (turn) => turn.kind === 'low' && turn.heightFt <= VERY_LOW_FT;
   const rateOf = (hour) => hour.rateFtPerHour;
-  const running = hours.filter(
-    (hour) => hour.phase !== 'slack' && rateOf(hour) >= TIDE_FT_PER_HOUR.weak,
-  );
+  const peakRate = max(hours, rateOf);
+  const isWeak = peakRate < WEAK_DAY_FT_PER_HOUR;
+  const isRunning = (hour) => hour.phase !== 'slack' && rateOf(hour) >= TIDE_FT_PER_HOUR.weak;
+  const daylightRuns = isWeak ? [] : hours.filter((hour) => isRunning(hour) && isLit(hour, 0));
 
   return {
     station: tideTable.station(stationId),
@@ -35,14 +37,10 @@ export const tideFacts = (tideTable, stationId, { slotsMs, sky }) => {
     startFt: curve.heightAt(startMs),
     endFt: curve.heightAt(endMs),
     rangeFt: highFt - lowFt,
-    isWeak: running.length === 0,
-    isStrong: highFt - lowFt >= STRONG_RANGE_FT && max(hours, rateOf) >= TIDE_FT_PER_HOUR.strong,
-    /** The fastest hour of daylight, unless all of them are weak. */
-    bestRun:
-      greatest(
-        running.filter((hour) => isLit(hour, 0)),
-        rateOf,
-      ) ?? null,
+    isWeak,
+    isStrong: highFt - lowFt >= STRONG_RANGE_FT && peakRate >= TIDE_FT_PER_HOUR.strong,
+    /** The fastest hour of daylight, unless it or the whole day is weak. */
+    bestRun: greatest(daylightRuns, rateOf) ?? null,
     /** A low that leaves the flats thin for some of the daylight. */
     veryLow: turns.find((turn) => isVeryLow(turn) && isLit(turn, THIN_WATER_MS)) ?? null,
   };

@@ -16,7 +16,7 @@ const FILLING_WINDS = ['S', 'SW', 'W'];
 const character = ({ station, turns, rangeFt, isWeak, isStrong }) => {
   const place = station.name.replace(/ \(.*/, '');
   const range = formatFeet(rangeFt);
-  if (isWeak) return `A weak tide at ${place}, with only ${range} between top and bottom.`;
+  if (isWeak) return `A weak tide at ${place}, creeping through a range of ${range}.`;
   if (turns.length <= 2) {
     return isStrong
       ? `A one-tide day at ${place}, and a strong one: ${range} from top to bottom.`

@@ -40,7 +40,7 @@ const paceOf = (rateFtPerHour) => {
  * @param {(slot: number) => boolean} [isAllowed]
  * @returns {object | null} null when no two allowed slots are adjacent
  */
-export const findWindow = ({ day, sheet, survey, basisSpots, sky, weather }, isAllowed) => {
+export const findWindow = ({ day, sheet, survey, basisSpots, sky, tide, weather }, isAllowed) => {
   const best = survey.bestWindow(isAllowed);
   if (!best) return null;
   const slots = [best.slot, best.slot + 1];
@@ -55,6 +55,8 @@ export const findWindow = ({ day, sheet, survey, basisSpots, sky, weather }, isA
     slots,
     middleMs: Date.parse(day.hours[best.slot]) + HOUR_MS,
     flow: phase === 'slack' ? null : phase,
+    // A region's tides run hours apart, so the curve beside these words may show something else.
+    isAsDrawn: slots.every((slot) => tide.hours[slot].phase === phase),
     isTurning: phase === 'slack',
     pace: paceOf(mean(column('rate_ft_h').flat())),
     moonEvent: Object.keys(MOON_EVENTS).find((kind) => moonEvents.includes(kind)),
@@ -64,7 +66,7 @@ export const findWindow = ({ day, sheet, survey, basisSpots, sky, weather }, isA
   };
 };
 
-const causes = ({ tide }, { slots, flow, isTurning, pace, moonEvent, lowLight }) => {
+const causes = ({ flow, isAsDrawn, isTurning, pace, moonEvent, lowLight }) => {
   const moon = moonEvent && `a ${MOON_EVENTS[moonEvent].period} feeding period`;
   const light = LIGHT_WORDS[lowLight];
   const sky = [moon, light].filter(Boolean).join(' at ');
@@ -75,8 +77,6 @@ const causes = ({ tide }, { slots, flow, isTurning, pace, moonEvent, lowLight })
       ? `${sky} makes up for ${water}`
       : 'nothing much lines up, but these hours score best';
   }
-  // A region's tides run hours apart, so the curve beside these words may show something else.
-  const isAsDrawn = slots.every((slot) => tide.hours[slot].phase === flow);
   const water = `${WATER_WORDS[flow][pace]}${isAsDrawn ? '' : ' at most spots'}`;
   if (!sky) return `${water} carries the bite`;
   return `${water} ${MEETING_WORDS[moonEvent] ?? 'comes at'} ${sky}`;
@@ -108,7 +108,7 @@ export const describeWindow = (facts, window) =>
     ...windowTimes(facts.day, window.slot),
     score: window.score,
     why: paragraph(
-      causes(facts, window) + windEnding(window.weather),
+      causes(window) + windEnding(window.weather),
       window.weight && `Your log agrees: ${explainWeight(window.weight)}.`,
     ),
     caution: cautionFor(window.weather),
