@@ -31,8 +31,8 @@ export const CHARTED_BOX = projectBounds([WEST_DEG, 25.75, -81.3, NORTH_DEG]);
 
 /** Coarsest first. Each serves from `fromMPerPt` outwards, and is then true to under a point. */
 export const DETAIL_LEVELS = [
-  { fromMPerPt: 240, toleranceM: 150, tileM: 96_000 },
-  { fromMPerPt: 80, toleranceM: 50, tileM: 32_000 },
+  { fromMPerPt: 240, toleranceM: 180, tileM: 96_000 },
+  { fromMPerPt: 80, toleranceM: 65, tileM: 32_000 },
   { fromMPerPt: 25, toleranceM: 18, tileM: 16_000 },
   { fromMPerPt: 0, toleranceM: 2, tileM: 6000 },
 ];

@@ -4,19 +4,24 @@ import { join } from 'node:path';
 
 const CHART_FOLDER = join(import.meta.dirname, '..');
 const GENERATED_FOLDER = join(CHART_FOLDER, 'generated');
-const TILING_CODE = ['drawing.js', 'steps/tiles', 'steps/water/shapes.js'];
+const COMMON_INPUTS = [
+  'drawing.js',
+  'steps/tiles',
+  'steps/water/shapes.js',
+  'sources/land.geojson',
+];
 
 // Each is imported only when it has to run, so that a chart that is up to date costs no time.
 const STEPS = [
   {
     name: 'coast',
-    inputs: [...TILING_CODE, 'sources/land.geojson'],
+    inputs: COMMON_INPUTS,
     outputs: ['generated/coast.json'],
     load: () => import('./tiles/coast.js'),
   },
   {
     name: 'habitat',
-    inputs: [...TILING_CODE, 'steps/habitat', 'snapshot', 'imported'],
+    inputs: [...COMMON_INPUTS, 'steps/habitat', 'snapshot', 'imported'],
     outputs: ['generated/habitat.json', 'generated/surveys.json'],
     load: () => import('./tiles/habitat.js'),
   },

@@ -22,8 +22,3 @@ export const baseChart = lazyValue(async () => {
 export const habitatChart = lazyValue(
   async () => (await import('@grassline/chart/generated/habitat.json')).default,
 );
-
-/** Boat ramps and paddle launches. */
-export const launchSites = lazyValue(
-  async () => (await import('@grassline/chart/snapshot/launches.json')).default,
-);

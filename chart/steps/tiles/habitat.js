@@ -1,17 +1,18 @@
 import { greatest, groups, sum } from 'd3-array';
 import { readHabitatLayer } from '../habitat/layers.js';
-import { fromCoordinates, middleOf, toShape } from '../water/shapes.js';
+import { readIslands } from '../water/sea.js';
+import { fromCoordinates, middleOf, subtract, toShape } from '../water/shapes.js';
 import { cutTileSet, toPlane } from './tileSet.js';
 
 const OYSTER_CELL_M = 250;
 
 const hasOutline = ({ geometry }) => geometry.type !== 'Point';
 
-const cutOutlines = (features) =>
-  cutTileSet(
-    features.filter(hasOutline).flatMap(({ geometry }) => toPlane(toShape(geometry))),
-    { overlaps: false },
-  );
+// A survey follows a finer shore than the chart's, and would otherwise spill on to its land.
+const cutOutlines = (features, land) => {
+  const beds = features.filter(hasOutline).flatMap(({ geometry }) => toShape(geometry));
+  return cutTileSet(toPlane(subtract(beds, land)), { overlaps: false });
+};
 
 const middleOfBed = (bed) => {
   const { geometry } = bed;
@@ -43,13 +44,17 @@ export const buildFiles = async () => {
   const [seagrass, oysters, reefs] = await Promise.all(
     ['seagrass', 'oyster', 'artificial_reef'].map((kind) => readHabitatLayer(kind)),
   );
+  const land = readIslands().flat();
   const grassThatIs = (density) =>
-    cutOutlines(seagrass.features.filter(({ properties }) => properties.density === density));
+    cutOutlines(
+      seagrass.features.filter(({ properties }) => properties.density === density),
+      land,
+    );
   return {
     'habitat.json': {
       continuousGrass: grassThatIs('continuous'),
       patchyGrass: grassThatIs('patchy'),
-      oysterBeds: cutOutlines(oysters.features),
+      oysterBeds: cutOutlines(oysters.features, land),
       oysterMarks: oysterMarks(oysters.features),
       reefs: reefs.features.map(reefSite),
     },

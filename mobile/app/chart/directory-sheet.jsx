@@ -1,3 +1,4 @@
+import launches from '@grassline/chart/snapshot/launches.json' with { type: 'json' };
 import { tideTable } from '@grassline/chart/stations.js';
 import { regionAt } from '@grassline/chart/steps/gazetteer/regions.js';
 import { REGIONS } from '@grassline/rules/regions';
@@ -7,7 +8,7 @@ import ListRow from '../../components/ui/ListRow.jsx';
 import Segments from '../../components/ui/Segments.jsx';
 import Sheet from '../../components/ui/Sheet.jsx';
 import { useLazyValue } from '../../hooks/useLazyValue.js';
-import { baseChart, habitatChart, launchSites } from '../../services/chartData.js';
+import { baseChart, habitatChart } from '../../services/chartData.js';
 import { CLOSURE_NAMES } from './place-sheet.jsx';
 
 const SECTIONS = [
@@ -23,7 +24,7 @@ const DirectorySheet = ({ region, onOpen, onClose }) => {
   const [section, setSection] = useState('station');
   const places = {
     station: tideTable.stations,
-    launch: useLazyValue(launchSites),
+    launch: launches,
     reef: useLazyValue(habitatChart)?.reefs,
     closed: useLazyValue(baseChart)?.closedWaters.map(({ properties }) => properties),
   };

@@ -1,12 +1,12 @@
-import { solunarPeriodOf } from '@grassline/rules/sky';
+import { isLowLight, solunarPeriodOf } from '@grassline/rules/sky';
 import { slotsOf, slotStartOf } from '@grassline/rules/time';
-import { formatWind, SOLUNAR_NAMES, TIDE_PHASE_NAMES } from '@grassline/rules/wording';
+import { formatWind, LIGHT_NAMES, SOLUNAR_NAMES, TIDE_PHASE_NAMES } from '@grassline/rules/wording';
 import { useNavigation } from '@react-navigation/native';
 import { memo, useMemo } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import HourStrip from '../../components/chart/HourStrip.jsx';
-import { OWN_LAYER } from '../../components/chart/Pane.jsx';
+import { OWN_LAYER, OWN_LAYOUT } from '../../components/chart/browserHints.js';
 import { slotLabels } from '../../components/chart/slotLabels.js';
 import { joinFacts } from '../../components/places/spotWords.js';
 import { describeSpan } from '../../components/today/timeWords.js';
@@ -22,15 +22,15 @@ import DayPicker from '../shared/day-picker.jsx';
 
 const DAY_PICKER = <DayPicker />;
 
-/** `Rising · E 8 mph · Major period` */
-const describeHour = (hourly, slot, spotId) => {
-  const tide = hourly?.views[slot].tideOf(spotId);
-  if (!tide) return 'No scores for this hour';
-  const { moonEvent } = hourly.breakdownOf(spotId, slot);
+/** `Rising · E 8 mph · Major period`. Tides differ across a region, so far out none is named. */
+const describeHour = (hourly, slot, middle) => {
+  const tide = middle && hourly?.views[slot].tideOf(middle.spotId);
+  if (!tide) return hourly ? ' ' : 'No scores for this hour';
+  const { moonEvent, light } = hourly.breakdownOf(middle.spotId, slot);
   return joinFacts([
-    TIDE_PHASE_NAMES[tide.phase],
-    formatWind(hourly.views[slot].weatherOf(spotId)),
-    moonEvent && SOLUNAR_NAMES[solunarPeriodOf(moonEvent)],
+    middle.isClose && TIDE_PHASE_NAMES[tide.phase],
+    formatWind(hourly.views[slot].weatherOf(middle.spotId)),
+    moonEvent ? SOLUNAR_NAMES[solunarPeriodOf(moonEvent)] : isLowLight(light) && LIGHT_NAMES[light],
   ]);
 };
 
@@ -38,13 +38,15 @@ const Caption = ({ title, detail, children }) => {
   const styles = useStyles();
   return (
     <View style={styles.head}>
-      <View style={styles.words}>
-        <Type variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-          {title}
-        </Type>
-        <Type variant="detail" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-          {detail}
-        </Type>
+      <View style={styles.room}>
+        <View style={[StyleSheet.absoluteFill, styles.words]}>
+          <Type variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {title}
+          </Type>
+          <Type variant="detail" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+            {detail}
+          </Type>
+        </View>
       </View>
       {children}
       {DAY_PICKER}
@@ -57,7 +59,7 @@ const NowChip = memo(function NowChip() {
   return <Chip label="Now" onPress={() => dispatch(choiceCleared())} />;
 });
 
-const Hours = ({ forecast, slotsMs, nowMs, spots, centralSpotId }) => {
+const Hours = ({ forecast, slotsMs, nowMs, spots, middle }) => {
   const dispatch = useDispatch();
   const slotMs = useShownSlotMs();
   const slot = Math.max(slotsMs.indexOf(slotMs), 0);
@@ -71,10 +73,7 @@ const Hours = ({ forecast, slotsMs, nowMs, spots, centralSpotId }) => {
 
   return (
     <>
-      <Caption
-        title={slotLabels(slotsMs).names[slot]}
-        detail={describeHour(hourly, slot, centralSpotId)}
-      >
+      <Caption title={slotLabels(slotsMs).names[slot]} detail={describeHour(hourly, slot, middle)}>
         {slotMs !== slotStartOf(nowMs) && <NowChip />}
       </Caption>
       <HourStrip
@@ -116,7 +115,7 @@ const WindowOnly = ({ forecast, slotsMs, nowMs }) => {
  * @param {string} props.date
  * @param {object | null} props.forecast
  * @param {object} props.spots - the spot set whose median the bars show
- * @param {string} [props.centralSpotId] - the spot whose tide and wind the caption gives
+ * @param {{ spotId: string, isClose: boolean } | null} props.middle - what the caption describes
  */
 const HourDock = ({ date, ...props }) => {
   const Face = useSelector(selectHasPro) ? Hours : WindowOnly;
@@ -138,7 +137,8 @@ const useStyles = themedStyles((colors) => ({
     ...SHADOWS.floating,
   },
   head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-  words: { flex: 1, ...OWN_LAYER },
+  room: { flex: 1, alignSelf: 'stretch' },
+  words: { justifyContent: 'center', ...OWN_LAYER, ...OWN_LAYOUT },
 }));
 
 export default memo(HourDock);

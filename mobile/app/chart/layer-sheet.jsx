@@ -1,16 +1,19 @@
 import { SAFETY_NOTICE } from '@grassline/rules/wording';
-import { StyleSheet } from 'react-native';
+import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { describeLayer, LAYERS } from '../../components/chart/layers.js';
 import ScoreRamp from '../../components/chart/ScoreRamp.jsx';
 import Swatch from '../../components/chart/Swatch.jsx';
 import ChoiceRow from '../../components/ui/ChoiceRow.jsx';
 import ListRow from '../../components/ui/ListRow.jsx';
+import Notice from '../../components/ui/Notice.jsx';
 import Sheet from '../../components/ui/Sheet.jsx';
+import TapButton from '../../components/ui/TapButton.jsx';
 import Type from '../../components/ui/Type.jsx';
-import { SPACE } from '../../config/theme.js';
 import { layersChosen } from '../../store/preferences.js';
 import { toggled } from './useSpotFilters.js';
+
+const LEGEND_TITLE = 'Legend and credits';
 
 const KEY = [
   ['built', 'Pier, bridge, jetty or reef', 'Far out, one square shows the best of its neighbours'],
@@ -24,14 +27,41 @@ const KEY = [
 const CREDITS =
   'Coast © OpenStreetMap contributors (ODbL) and the Digital Chart of the World. Place names: USGS. Tides: NOAA. Habitat, reefs and launches: the Florida Fish and Wildlife Conservation Commission and the Southwest Florida Water Management District.';
 
-const Heading = (props) => <Type variant="cardTitle" isHeading style={styles.heading} {...props} />;
+const Note = (props) => <Type variant="detail" tone="muted" {...props} />;
+
+const Legend = () => (
+  <>
+    <ScoreRamp />
+    <Note>
+      The greener a spot, the better the bite. Paler water is near the shore, and says nothing of
+      depth.
+    </Note>
+    {KEY.map(([kind, title, detail]) => (
+      <ListRow key={kind} leading={<Swatch kind={kind} />} title={title} detail={detail} />
+    ))}
+    <Note>
+      The hour strip’s bars are the typical score of the spots shown. Under them, the line is the
+      best window and the dot is now.
+    </Note>
+    <Note>{CREDITS}</Note>
+    <Notice text={SAFETY_NOTICE} />
+  </>
+);
 
 /**
- * The layers to turn on, then the chart's legend and credits.
+ * The layers to turn on, and a step further the chart's legend and credits.
  * @param {{ layers: string[], region: string, onClose: () => void }} props
  */
 const LayerSheet = ({ layers, region, onClose }) => {
   const dispatch = useDispatch();
+  const [wantsLegend, setWantsLegend] = useState(false);
+  if (wantsLegend) {
+    return (
+      <Sheet isOpen title={LEGEND_TITLE} onClose={onClose}>
+        <Legend />
+      </Sheet>
+    );
+  }
   return (
     <Sheet isOpen title="Layers" onClose={onClose}>
       {Object.entries(LAYERS).map(([layer, { name, swatch }]) => (
@@ -45,30 +75,9 @@ const LayerSheet = ({ layers, region, onClose }) => {
           onPress={() => dispatch(layersChosen(toggled(layers, layer)))}
         />
       ))}
-
-      <Heading>Legend</Heading>
-      <ScoreRamp />
-      <Type variant="detail" tone="muted">
-        The greener a spot, the better the bite. Paler water is near the shore, and says nothing of
-        depth.
-      </Type>
-      {KEY.map(([kind, title, detail]) => (
-        <ListRow key={kind} leading={<Swatch kind={kind} />} title={title} detail={detail} />
-      ))}
-
-      <Heading>Credits</Heading>
-      <Type variant="detail" tone="muted">
-        {CREDITS}
-      </Type>
-      <Type variant="detail" tone="muted">
-        {SAFETY_NOTICE}
-      </Type>
+      <TapButton variant="tinted" label={LEGEND_TITLE} onPress={() => setWantsLegend(true)} />
     </Sheet>
   );
 };
-
-const styles = StyleSheet.create({
-  heading: { marginTop: SPACE.sm },
-});
 
 export default LayerSheet;

@@ -1,3 +1,4 @@
+import launches from '@grassline/chart/snapshot/launches.json' with { type: 'json' };
 import { tideTable } from '@grassline/chart/stations.js';
 import { matchesFilters } from '@grassline/rules/spots';
 import { useMemo } from 'react';
@@ -5,10 +6,12 @@ import { useSelector } from 'react-redux';
 import { createSpotSet } from '../../components/chart/plan/spotSet.js';
 import { useLazyValue } from '../../hooks/useLazyValue.js';
 import { regionAtlases } from '../../services/atlases.js';
-import { baseChart, habitatChart, launchSites } from '../../services/chartData.js';
+import { baseChart, habitatChart } from '../../services/chartData.js';
 import { selectCatches, selectHomeSpotIds } from '../../store/logbook/index.js';
 
 const NOT_WANTED = { current: undefined };
+
+const launchesOf = (kind) => launches.filter((launch) => launch.kind === kind);
 
 const marksOf = (placesByKind) =>
   Object.entries(placesByKind).flatMap(([kind, places]) =>
@@ -16,7 +19,7 @@ const marksOf = (placesByKind) =>
   );
 
 /**
- * Gathers what the Chart tab draws, loading a layer's data only once it is turned on.
+ * Gathers what the Chart tab draws, loading the habitat only once one of its layers is on.
  * @returns {{ atlas: object | null, spots: object, homeFeatures: object[], content: object | null }}
  */
 export const useChartContent = ({ region, filters, layers, position }) => {
@@ -24,7 +27,6 @@ export const useChartContent = ({ region, filters, layers, position }) => {
   const base = useLazyValue(baseChart);
   const atlas = useLazyValue(regionAtlases[region]);
   const habitat = useLazyValue(wants('seagrass', 'oysters', 'reefs') ? habitatChart : NOT_WANTED);
-  const launches = useLazyValue(wants('ramps', 'paddle') ? launchSites : NOT_WANTED);
   const catches = useSelector((state) => wants('catches') && selectCatches(state));
   const homeSpotIds = useSelector(selectHomeSpotIds);
 
@@ -43,7 +45,6 @@ export const useChartContent = ({ region, filters, layers, position }) => {
   const content = useMemo(() => {
     if (!base) return null;
     const isOn = (layer) => layers.includes(layer);
-    const launchesOf = (kind) => launches?.filter((launch) => launch.kind === kind);
     const ownMarks = marksOf({
       me: position && [position],
       home: homeFeatures.map(({ properties }) => properties),
@@ -62,7 +63,7 @@ export const useChartContent = ({ region, filters, layers, position }) => {
       seagrass: isOn('seagrass') ? habitat : null,
       oysters: isOn('oysters') ? habitat : null,
     };
-  }, [base, spots, layers, habitat, launches, catches, homeFeatures, position]);
+  }, [base, spots, layers, habitat, catches, homeFeatures, position]);
 
   return { atlas, spots, homeFeatures, content };
 };

@@ -9,6 +9,8 @@ import { useSelector, useStore } from 'react-redux';
 import ChartCanvas from '../../components/chart/ChartCanvas.jsx';
 import ChartFrame from '../../components/chart/ChartFrame.jsx';
 import ChartLegend from '../../components/chart/ChartLegend.jsx';
+import CoastCredit from '../../components/chart/CoastCredit.jsx';
+import { isClose } from '../../components/chart/plan/camera.js';
 import { focusAround } from '../../components/chart/plan/focus.js';
 import { pickAt } from '../../components/chart/plan/picking.js';
 import Chip from '../../components/ui/Chip.jsx';
@@ -41,7 +43,11 @@ const useMiddle = (camera, atlas) =>
   useMemo(() => {
     if (!camera || !atlas) return null;
     const position = unproject(camera);
-    return { region: regionAt(position), spotId: nearestTo(position, atlas.spots).id };
+    return {
+      region: regionAt(position),
+      spotId: nearestTo(position, atlas.spots).id,
+      isClose: isClose(camera),
+    };
   }, [camera, atlas]);
 
 /** The Chart tab. It never reads the chosen hour, so a scrub renders only the parts that do. */
@@ -123,6 +129,7 @@ const ChartTab = () => {
           />
         </View>
       )}
+      {isListOverChart && <CoastCredit style={styles.credit} />}
       {isListOverChart ? (
         <RankedList
           {...list}
@@ -132,7 +139,7 @@ const ChartTab = () => {
       ) : (
         <ChartLegend layers={layers} region={region} mPerPt={rest.camera?.mPerPt} />
       )}
-      <HourDock date={date} forecast={forecast} spots={spots} centralSpotId={middle?.spotId} />
+      <HourDock date={date} forecast={forecast} spots={spots} middle={middle} />
     </>
   );
 
@@ -170,6 +177,7 @@ const ChartTab = () => {
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1 },
   body: { flex: 1, flexDirection: 'row', backgroundColor: colors.water },
+  credit: { alignSelf: 'flex-end' },
   nextDoor: { alignSelf: 'center' },
   panel: {
     flexShrink: 1,

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import ChartDrawing from './ChartDrawing.jsx';
-import { OWN_LAYER } from './Pane.jsx';
+import { OWN_LAYER } from './browserHints.js';
 import { fitCamera, fromScreen, stillServes, toScreen, zoomAbout } from './plan/camera.js';
 import { NO_INSETS, planView } from './plan/planView.js';
 import { MARGIN_PT, useCamera } from './useCamera.js';

@@ -1,10 +1,8 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { COLUMN, SPACE, TARGET_PT } from '../../config/theme.js';
-import { OWN_LAYER } from './Pane.jsx';
+import { COLUMN, SPACE } from '../../config/theme.js';
+import { OWN_LAYER } from './browserHints.js';
 import { useSize } from './useSize.js';
-
-const BUTTONS = { width: TARGET_PT + SPACE.md, height: 4 * (TARGET_PT + SPACE.sm) };
 
 /**
  * Floats controls over a chart, and tells the chart what they cover.
@@ -18,7 +16,7 @@ const BUTTONS = { width: TARGET_PT + SPACE.md, height: 4 * (TARGET_PT + SPACE.sm
 const ChartFrame = ({ top, buttons, bottom, children }) => {
   const [topSize, onTopLayout] = useSize();
   const [bottomSize, onBottomLayout] = useSize();
-  const corner = buttons ? BUTTONS : undefined;
+  const [corner, onButtonsLayout] = useSize();
   const insets = useMemo(
     () => topSize && bottomSize && { top: topSize.height, bottom: bottomSize.height, corner },
     [topSize, bottomSize, corner],
@@ -31,7 +29,11 @@ const ChartFrame = ({ top, buttons, bottom, children }) => {
         <View onLayout={onTopLayout} style={styles.top}>
           {top}
         </View>
-        <View style={styles.buttons}>{buttons}</View>
+        <View style={styles.middle}>
+          <View onLayout={onButtonsLayout} style={styles.buttons}>
+            {buttons}
+          </View>
+        </View>
         <View onLayout={onBottomLayout} style={styles.bottom}>
           {bottom}
         </View>
@@ -46,14 +48,15 @@ const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
   controls: { pointerEvents: 'box-none' },
   top: FLOATING,
+  middle: { flex: 1, alignItems: 'flex-end', pointerEvents: 'box-none' },
   buttons: {
     ...FLOATING,
-    flex: 1,
+    maxHeight: '100%',
     flexWrap: 'wrap-reverse',
     alignContent: 'flex-start',
     gap: SPACE.sm,
-    marginTop: 6,
-    marginHorizontal: SPACE.sm,
+    paddingTop: 6,
+    paddingHorizontal: SPACE.sm,
   },
   bottom: { ...FLOATING, ...COLUMN, flexShrink: 1, gap: 6, padding: SPACE.sm, paddingTop: 0 },
 });

@@ -29,7 +29,12 @@ const DetailLayer = ({ plan }) => {
         <PatternFill key={name} pattern={name} d={plan[name]} transform={fromMetres} area={area} />
       ))}
       <G transform={fromMetres} strokeLinejoin="round">
-        <Path d={plan.closedWater} fill="none" stroke={colors.closed} strokeWidth={camera.mPerPt} />
+        <Path
+          d={plan.closedWater}
+          fill="none"
+          stroke={colors.closed}
+          strokeWidth={(plan.isClose ? 1.2 : 0.6) * camera.mPerPt}
+        />
         <Path
           testID="oysters"
           d={plan.oysters}

@@ -12,7 +12,7 @@ const STUB_PT = 6;
 const TICK_WIDTH_PT = 56;
 
 const barStyle = (score) => ({
-  height: STUB_PT + ((BARS_HEIGHT_PT - STUB_PT - 3) * score) / 100,
+  height: Math.max((BARS_HEIGHT_PT * score) / 100, STUB_PT),
   backgroundColor: bandOf(score).fill,
 });
 

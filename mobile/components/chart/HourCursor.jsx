@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 import { themedStyles } from '../../hooks/useTheme.js';
 import { BARS_HEIGHT_PT } from './HourBars.jsx';
-import { OWN_LAYER } from './Pane.jsx';
+import { OWN_LAYER } from './browserHints.js';
 import { clamp } from './plan/camera.js';
 import { useSize } from './useSize.js';
 

@@ -1,8 +1,6 @@
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg from 'react-native-svg';
-
-/** Has a browser keep a view's pixels and move them, rather than paint it again in each frame. */
-export const OWN_LAYER = Platform.OS === 'web' ? { willChange: 'transform' } : {};
+import { OWN_LAYER, OWN_LAYOUT } from './browserHints.js';
 
 /**
  * One of the chart's stacked Svgs, the size of the screen plus the plan's margin. A change inside
@@ -27,7 +25,7 @@ const Pane = ({ plan: { size, marginPt, box }, units, testID, children }) => {
 };
 
 const styles = StyleSheet.create({
-  pane: { position: 'absolute', ...OWN_LAYER },
+  pane: { position: 'absolute', ...OWN_LAYER, ...OWN_LAYOUT },
 });
 
 export default Pane;

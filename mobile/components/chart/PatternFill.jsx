@@ -7,7 +7,7 @@ const tuftAt = (x, y) => `M${x} ${y}v-4M${x - 1} ${y}l-1.4 -3M${x + 1} ${y}l1.4 
 const PATTERNS = {
   continuousGrass: { sidePt: 14, d: tuftAt(3.5, 5.5) + tuftAt(10.5, 12.5), tone: 'grass' },
   patchyGrass: { sidePt: 10, d: 'M2.5 4v-2.4M7.5 9v-2.4', tone: 'grass' },
-  closedWater: { sidePt: 7, d: 'M-1 1l2 -2M0 7l7 -7M6 8l2 -2', tone: 'closed' },
+  closedWater: { sidePt: 7, d: 'M-1 1l2 -2M0 7l7 -7M6 8l2 -2', tone: 'closed', opacity: 0.55 },
 };
 
 /**
@@ -24,7 +24,7 @@ const PATTERNS = {
 const PatternFill = ({ pattern, d, transform, area }) => {
   const colors = useChartColors();
   const id = useId().replace(/\W/g, '');
-  const { sidePt, d: motif, tone } = PATTERNS[pattern];
+  const { sidePt, d: motif, tone, opacity = 1 } = PATTERNS[pattern];
   if (d === '') return null;
   return (
     <>
@@ -39,7 +39,13 @@ const PatternFill = ({ pattern, d, transform, area }) => {
               strokeLinecap="round"
             />
           )}
-          <Path d={motif} stroke={colors[tone]} strokeWidth={0.9} strokeLinecap="round" />
+          <Path
+            d={motif}
+            stroke={colors[tone]}
+            strokeOpacity={opacity}
+            strokeWidth={0.9}
+            strokeLinecap="round"
+          />
         </Pattern>
         <ClipPath id={`shape${id}`}>
           <Path d={d} transform={transform} clipRule="evenodd" />

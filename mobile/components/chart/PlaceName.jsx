@@ -13,7 +13,7 @@ const FACES = {
 
 const MIDDLE_TO_BASELINE_EM = 0.35;
 
-const Letters = memo(function Letters({ kind, text }) {
+const Letters = memo(function Letters({ kind, text, anchor }) {
   const colors = useChartColors();
   const { sizePt, spacingPt } = LETTERING[kind];
   const { fontFamily, tone } = FACES[kind];
@@ -22,7 +22,7 @@ const Letters = memo(function Letters({ kind, text }) {
       <Text
         key={row}
         y={((row - (lines.length - 1) / 2) * LINE_HEIGHT_EM + MIDDLE_TO_BASELINE_EM) * sizePt}
-        textAnchor="middle"
+        textAnchor={anchor}
         fontFamily={fontFamily}
         fontSize={sizePt}
         letterSpacing={spacingPt}
@@ -41,10 +41,10 @@ const Letters = memo(function Letters({ kind, text }) {
   );
 });
 
-/** @param {{ label: { kind: keyof FACES, lines: string[], x: number, y: number } }} props */
-const PlaceName = ({ label: { kind, lines, x, y } }) => (
+/** @param {{ label: object }} props - one of a plan's labels */
+const PlaceName = ({ label: { kind, lines, x, y, anchor } }) => (
   <G testID={`name-${kind}`} transform={`translate(${x} ${y})`}>
-    <Letters kind={kind} text={lines.join('\n')} />
+    <Letters kind={kind} anchor={anchor} text={lines.join('\n')} />
   </G>
 );
 

@@ -1,9 +1,9 @@
 import { memo, use } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { bandOf } from '../../config/scoreBands.js';
+import { bandOf, SCORE_BANDS } from '../../config/scoreBands.js';
 import { FONTS, PALETTES } from '../../config/theme.js';
 import { PlanContext } from './ChartDrawing.jsx';
-import { OWN_LAYER } from './Pane.jsx';
+import { OWN_LAYER, OWN_LAYOUT } from './browserHints.js';
 import { choosePins } from './plan/colouring.js';
 import { PIN } from './plan/planView.js';
 
@@ -12,14 +12,13 @@ const RIM_PT = 2;
 const TAIL_SIDE_PT = 10;
 
 const Pin = memo(function Pin({ x, y, score }) {
-  const { fill, ink } = bandOf(score);
   return (
     <View
       testID="score-pin"
       style={[styles.pin, { transform: [{ translateX: x }, { translateY: y }] }]}
     >
       {TAIL}
-      <Text allowFontScaling={false} style={[styles.pill, { backgroundColor: fill, color: ink }]}>
+      <Text allowFontScaling={false} style={[styles.pill, bandStyles[bandOf(score).from]]}>
         {score}
       </Text>
     </View>
@@ -47,6 +46,7 @@ const styles = StyleSheet.create({
     height: PIN.heightPt + PIN.tailPt,
     zIndex: 1,
     ...OWN_LAYER,
+    ...OWN_LAYOUT,
   },
   pill: {
     height: PIN.heightPt,
@@ -70,6 +70,12 @@ const styles = StyleSheet.create({
     transform: [{ rotate: '45deg' }],
   },
 });
+
+const bandStyles = StyleSheet.create(
+  Object.fromEntries(
+    SCORE_BANDS.map(({ from, fill, ink }) => [from, { backgroundColor: fill, color: ink }]),
+  ),
+);
 
 const TAIL = <View style={styles.tail} />;
 

@@ -1,16 +1,19 @@
 import { memo, use } from 'react';
+import { PixelRatio } from 'react-native';
 import { Path } from 'react-native-svg';
 import { PlanContext } from './ChartDrawing.jsx';
 import Pane from './Pane.jsx';
 import { DRAWN_BANDS, joinIntoBands } from './plan/colouring.js';
 import { useChartColors } from './useChartColors.js';
 
-// From far out a shoreline is thinner than a hair, so it is widened with a stroke of its own colour.
-const RIBBON_PT = 1.3;
-const EDGE_PT = 0.9;
+// A stroke of under one pixel is painted as a plain line, far faster than a wider one.
+const HAIRLINE_PT = 0.99 / PixelRatio.get();
+const BOLD_EDGE_PT = 1;
+const BOLD_EDGE_REACH_M_PER_PT = 12;
+const WATER_EDGE_REACH_M_PER_PT = 55;
 
 const Band = memo(function Band(paint) {
-  return <Path strokeLinejoin="round" {...paint} />;
+  return <Path strokeLinejoin="bevel" {...paint} />;
 });
 
 /**
@@ -24,27 +27,27 @@ const Band = memo(function Band(paint) {
 const SpotLayer = ({ view, opacity = 1, children }) => {
   const plan = use(PlanContext);
   const colors = useChartColors();
+  const { mPerPt } = plan.camera;
+  const edgePt = mPerPt < BOLD_EDGE_REACH_M_PER_PT ? BOLD_EDGE_PT : HAIRLINE_PT;
   const { water, built } = joinIntoBands(plan.figures, plan.spots.scoresIn(view));
 
-  const drawBands = (paths, edge, edgePt) =>
+  const drawBands = (paths, edge) =>
     DRAWN_BANDS.map(({ fill }, band) => (
       <Band
         key={fill}
         d={paths[band]}
         fill={fill}
         fillOpacity={opacity}
-        stroke={edge ?? fill}
+        stroke={edge}
         strokeOpacity={opacity}
-        strokeWidth={edgePt * plan.camera.mPerPt}
+        strokeWidth={edgePt * mPerPt}
       />
     ));
 
   return (
     <Pane plan={plan} units="metres" testID="spot-layer">
-      {plan.isClose
-        ? drawBands(water, colors.spotEdge, EDGE_PT)
-        : drawBands(water, null, RIBBON_PT)}
-      {drawBands(built, colors.builtEdge, plan.isClose ? EDGE_PT : EDGE_PT / 1.5)}
+      {drawBands(water, mPerPt < WATER_EDGE_REACH_M_PER_PT ? colors.spotEdge : 'none')}
+      {drawBands(built, colors.builtEdge)}
       {children}
     </Pane>
   );

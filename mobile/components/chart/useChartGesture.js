@@ -1,8 +1,12 @@
 import { useMemo } from 'react';
+import { Platform } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import { useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { dragBy, zoomAbout } from './plan/camera.js';
+
+// There a pinch's focal point is measured from the page, and on a phone from the view.
+const IS_BROWSER = Platform.OS === 'web';
 
 const TAP_SLOP_PT = 10;
 const DOUBLE_TAP_SLOP_PT = 40;
@@ -14,16 +18,17 @@ const LONGEST_TAP_MS = 900;
  * @param {(camera: object, point: { x: number, y: number }) => void} onTap
  */
 export const useChartGesture = ({ read, jumpTo, glideTo, fling, halt }, size, onTap) => {
-  const pinchMiddle = useSharedValue({ x: 0, y: 0 });
+  const pinchOrigin = useSharedValue({ x: 0, y: 0 });
   const hasPinched = useSharedValue(false);
 
   return useMemo(() => {
     const pan = Gesture.Pan()
       .minDistance(TAP_SLOP_PT)
       .averageTouches(true)
-      .onBegin(() => {
+      .onBegin(({ x, y, absoluteX, absoluteY }) => {
         halt();
         hasPinched.set(false);
+        if (IS_BROWSER) pinchOrigin.set({ x: absoluteX - x, y: absoluteY - y });
       })
       .onChange(({ changeX, changeY }) => jumpTo(dragBy(read(), changeX, changeY)))
       .onEnd(({ velocityX, velocityY }) => {
@@ -31,18 +36,11 @@ export const useChartGesture = ({ read, jumpTo, glideTo, fling, halt }, size, on
         if (!hasPinched.get()) fling(velocityX, velocityY);
       });
 
-    // A pinch's own focal point is measured from the page in a browser, but from the view on a phone.
-    const trackFingers = ({ allTouches: [a, b] }) => {
-      'worklet';
-      if (b) pinchMiddle.set({ x: (a.x + b.x) / 2, y: (a.y + b.y) / 2 });
-    };
-    const pinch = Gesture.Pinch()
-      .onTouchesDown(trackFingers)
-      .onTouchesMove(trackFingers)
-      .onChange(({ scaleChange }) => {
-        hasPinched.set(true);
-        jumpTo(zoomAbout(read(), size, pinchMiddle.get(), scaleChange));
-      });
+    const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
+      const { x, y } = pinchOrigin.get();
+      hasPinched.set(true);
+      jumpTo(zoomAbout(read(), size, { x: focalX - x, y: focalY - y }, scaleChange));
+    });
 
     const doubleTap = Gesture.Tap()
       .numberOfTaps(2)
@@ -56,5 +54,5 @@ export const useChartGesture = ({ read, jumpTo, glideTo, fling, halt }, size, on
       .onStart(({ x, y }) => scheduleOnRN(onTap, read(), { x, y }));
 
     return Gesture.Race(Gesture.Simultaneous(pan, pinch), Gesture.Exclusive(doubleTap, tap));
-  }, [read, jumpTo, glideTo, fling, halt, size, onTap, pinchMiddle, hasPinched]);
+  }, [read, jumpTo, glideTo, fling, halt, size, onTap, pinchOrigin, hasPinched]);
 };

@@ -30,6 +30,9 @@ const confine = ({ x, y, mPerPt }) => {
   };
 };
 
+/** Whether the chart shows a bay or a few keys, rather than a region. */
+export const isClose = ({ mPerPt }) => mPerPt < 40;
+
 export const toScreen = (camera, size, { x, y }) => ({
   x: (x - camera.x) / camera.mPerPt + size.width / 2,
   y: (y - camera.y) / camera.mPerPt + size.height / 2,

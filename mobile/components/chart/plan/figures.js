@@ -26,6 +26,8 @@ const markerRadiusPt = (spotsInView) => {
   return spotsInView > 130 ? 3.5 : 5;
 };
 
+const radiusOf = (entry, radiusM) => Math.round(isBuilt(entry) ? radiusM : 0.6 * radiusM);
+
 // Both run anticlockwise like the outlines, or they would cut holes where they overlap one.
 const squareAt = (x, y, r) => `M${x - r} ${y - r}v${2 * r}h${2 * r}v${-2 * r}z`;
 const discAt = (x, y, r) =>
@@ -50,7 +52,7 @@ const markerFigure = (entries, radiusM) => {
   return {
     members: entries.map(({ index }) => index),
     anchor,
-    d: draw(Math.round(anchor.x), Math.round(anchor.y), radiusM),
+    d: draw(Math.round(anchor.x), Math.round(anchor.y), radiusOf(leader, radiusM)),
     isMarker: true,
     isBuilt: isBuilt(leader),
   };
@@ -67,13 +69,15 @@ const outlineFigure = (entry, level) => ({
 /** @returns {Figure[]} every spot within `box`, each in exactly one figure */
 export const planFigures = (spots, { box, level, camera: { mPerPt } }) => {
   const inView = spots.entries.filter(({ outline }) => boxesOverlap(outline.box, box));
-  const radiusM = Math.round(markerRadiusPt(inView.length) * mPerPt);
-  const largeCount = inView.filter(({ outline }) => outline.spanM > 2.4 * radiusM).length;
-  const outlineCount = Math.min(largeCount, MOST_OUTLINES);
+  const radiusM = markerRadiusPt(inView.length) * mPerPt;
+  const outlined = [];
+  const small = [];
+  for (const entry of inView) {
+    const isLarge = entry.outline.spanM > 2.4 * radiusOf(entry, radiusM);
+    (isLarge && outlined.length < MOST_OUTLINES ? outlined : small).push(entry);
+  }
   return [
-    ...inView.slice(0, outlineCount).map((entry) => outlineFigure(entry, level)),
-    ...gatherIntoCells(inView.slice(outlineCount), LEAST_CELL_PT * mPerPt).map((entries) =>
-      markerFigure(entries, radiusM),
-    ),
+    ...outlined.map((entry) => outlineFigure(entry, level)),
+    ...gatherIntoCells(small, LEAST_CELL_PT * mPerPt).map((cell) => markerFigure(cell, radiusM)),
   ];
 };

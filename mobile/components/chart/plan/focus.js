@@ -7,7 +7,7 @@ const OPENING_BOUNDS = {
   tampa_bay: [-82.87, 27.5, -82.37, 28.04],
   sarasota: [-82.74, 27.08, -82.42, 27.5],
   charlotte_harbor: [-82.37, 26.42, -81.93, 26.99],
-  naples: [-81.97, 25.84, -81.5, 26.47],
+  naples: [-81.9, 25.83, -81.5, 26.31],
 };
 
 const NEIGHBOURHOOD_M = 6000;

@@ -1,6 +1,6 @@
 import { project } from '@grassline/chart/drawing.js';
-import { boxAround, boxesOverlap, boxHolds } from './boxes.js';
-import { toScreen } from './camera.js';
+import { boxAround, boxesOverlap, boxHolds, joinBoxes } from './boxes.js';
+import { boxInView, toScreen } from './camera.js';
 
 /** `emWidth` is a generous mean width of a letter, since SVG text cannot be measured in advance. */
 export const LETTERING = {
@@ -15,6 +15,7 @@ export const MARK_RADIUS_PT = 9;
 
 const LABEL_PADDING_PT = 3;
 const LONGEST_LINE = 17;
+const SPOTS_WORTH_NO_MOVE = 2;
 const MOST_SPOT_NAMES = 36;
 const MOST_TRIED_SPOT_NAMES = 150;
 
@@ -23,6 +24,7 @@ const RANK_REACH_M_PER_PT = { 1: Infinity, 2: 100, 3: 45 };
 const SPOT_NAME_REACH_M_PER_PT = 20;
 const CLOSED_MARK_REACH_M_PER_PT = 60;
 const PACKED_MARKS_REACH_M_PER_PT = 60;
+const SIDESTEP_REACH_M_PER_PT = 6;
 
 const ALWAYS_SHOWN_MARKS = ['home', 'me'];
 
@@ -30,6 +32,8 @@ const ALWAYS_SHOWN_MARKS = ['home', 'me'];
 // keeps off the point and the space above it, where the spot's marker and number go.
 const PLACE_STANCES = [
   [0, 0],
+  [1, 0],
+  [-1, 0],
   [0, -1],
   [0, 1],
 ];
@@ -38,6 +42,7 @@ const SPOT_STANCES = [
   [1, 0],
   [-1, 0],
 ];
+const TEXT_ANCHORS = ['end', 'middle', 'start'];
 const STANCE_GAPS_PT = [4, MARK_RADIUS_PT + 1];
 
 /** Breaks a long name at the space nearest its middle. */
@@ -59,13 +64,25 @@ const waysToWrite = (name, kind, point) => {
     (kind === 'spot' ? SPOT_STANCES : PLACE_STANCES).map(([across, down]) => {
       const x = Math.round(point.x + across * (halfWidth + gapPt));
       const y = Math.round(point.y + down * (halfHeight + gapPt));
-      return { name, kind, lines, x, y, box: boxAround({ x, y }, halfWidth, halfHeight) };
+      const box = boxAround({ x, y }, halfWidth, halfHeight);
+      // A name beside its point is set from the near end, so that spare width falls on the far one.
+      const fromX = x - Math.round(across * (halfWidth - LABEL_PADDING_PT));
+      return { name, kind, lines, x: fromX, y, anchor: TEXT_ANCHORS[across + 1], box };
     }),
   );
 };
 
+/** Of the ways that hide about the fewest spots, the first. */
+const leastInTheWay = (ways, spotPoints) => {
+  const reach = joinBoxes(ways.map(({ box }) => box));
+  const near = spotPoints.filter((point) => boxHolds(reach, point));
+  const hidden = ways.map(({ box }) => near.filter((point) => boxHolds(box, point)).length);
+  return ways.find((_, i) => hidden[i] <= Math.min(...hidden) + SPOTS_WORTH_NO_MOVE);
+};
+
 /** A sheet on which whatever comes first keeps its place, and what would touch it is left out. */
-const createSheet = ({ camera, size, box }) => {
+const createSheet = ({ camera, size, box }, figures) => {
+  const spotPoints = figures.map(({ anchor }) => toScreen(camera, size, anchor));
   const marks = [];
   const labels = [];
   const touches = (taken, area) => taken.some((other) => boxesOverlap(other.box, area));
@@ -78,7 +95,7 @@ const createSheet = ({ camera, size, box }) => {
     if (kind === 'closed' && camera.mPerPt > CLOSED_MARK_REACH_M_PER_PT) return;
     const { x, y } = toScreen(camera, size, anchor);
     // Close in, a symbol steps aside, so that a station on a ramp's dock can still be tapped.
-    const steps = camera.mPerPt > SPOT_NAME_REACH_M_PER_PT ? [0] : [0, 1, -1];
+    const steps = camera.mPerPt > SIDESTEP_REACH_M_PER_PT ? [0] : [0, 1, -1];
     const point = steps
       .map((step) => ({ x: Math.round(x + step * (2 * MARK_RADIUS_PT + 2)), y: Math.round(y) }))
       .find(
@@ -91,10 +108,10 @@ const createSheet = ({ camera, size, box }) => {
 
   const addLabel = (name, kind, anchor) => {
     if (!boxHolds(box, anchor) || labels.some((label) => label.name === name)) return;
-    const label = waysToWrite(name, kind, toScreen(camera, size, anchor)).find((way) =>
+    const ways = waysToWrite(name, kind, toScreen(camera, size, anchor)).filter((way) =>
       isFree(way.box),
     );
-    if (label) labels.push(label);
+    if (ways.length > 0) labels.push(leastInTheWay(ways, spotPoints));
   };
 
   return { marks, labels, isFree, addMark, addLabel };
@@ -108,7 +125,7 @@ const createSheet = ({ camera, size, box }) => {
  * @param {import('./figures.js').Figure[]} figures
  */
 export const planLettering = ({ places, marks, spots }, figures, frame) => {
-  const { addMark, addLabel, ...sheet } = createSheet(frame);
+  const { addMark, addLabel, ...sheet } = createSheet(frame, figures);
   const { mPerPt } = frame.camera;
   const isAlwaysShown = ({ kind }) => ALWAYS_SHOWN_MARKS.includes(kind);
   const addPlaces = (rank) =>
@@ -121,12 +138,14 @@ export const planLettering = ({ places, marks, spots }, figures, frame) => {
   marks.filter((mark) => !isAlwaysShown(mark)).forEach(addMark);
   [2, 3].forEach(addPlaces);
 
+  if (mPerPt > SPOT_NAME_REACH_M_PER_PT) return sheet;
+
   const mostLabels = sheet.labels.length + MOST_SPOT_NAMES;
-  const named = mPerPt <= SPOT_NAME_REACH_M_PER_PT ? [...figures] : [];
-  const awayM = ({ anchor }) => Math.hypot(anchor.x - frame.camera.x, anchor.y - frame.camera.y);
-  for (const figure of named.sort((a, b) => awayM(a) - awayM(b)).slice(0, MOST_TRIED_SPOT_NAMES)) {
-    if (sheet.labels.length === mostLabels) break;
-    addLabel(spots.entries[figure.members[0]].spot.name, 'spot', figure.anchor);
+  const onScreen = boxInView(frame.camera, frame.size, 0);
+  const named = figures.filter(({ anchor }) => boxHolds(onScreen, anchor));
+  for (const { members, anchor } of named.slice(0, MOST_TRIED_SPOT_NAMES)) {
+    if (sheet.labels.length < mostLabels)
+      addLabel(spots.entries[members[0]].spot.name, 'spot', anchor);
   }
   return sheet;
 };

@@ -1,6 +1,6 @@
 import { detailLevelAt } from '@grassline/chart/drawing.js';
 import { boxAround, boxesOverlap, boxHolds, cellOf } from './boxes.js';
-import { boxInView, clamp, toScreen } from './camera.js';
+import { boxInView, clamp, isClose, toScreen } from './camera.js';
 import { planFigures } from './figures.js';
 import { planLettering } from './lettering.js';
 import { outlineOf } from './outlines.js';
@@ -67,19 +67,22 @@ const planClosedWater = (closedWaters, { box, level }) =>
     .map((outline) => outline.pathAt(level))
     .join('');
 
-/** Where a number could stand in full view, clear of the screen's edges and controls. */
-const planPins = (figures, isFree, { camera, size }, { top, bottom, corner }) => {
+const coveredBoxes = ({ width, height }, { top, bottom, corner }) =>
+  [
+    top > 0 && [0, 0, width, top],
+    bottom > 0 && [0, height - bottom, width, height],
+    corner && [width - corner.width, top, width, top + corner.height],
+  ].filter(Boolean);
+
+/** Where a number could stand in full view. */
+const planPinSites = (figures, { camera, size }, { isFree, isUncovered }) => {
   const sidePt = PIN.widthPt / 2 + 2;
-  const headPt = PIN.heightPt + PIN.tailPt;
-  const open = [sidePt, top + headPt, size.width - sidePt, size.height - bottom];
-  const buttons = corner && [size.width - corner.width, top, size.width, top + corner.height];
-  return {
-    pinCount: clamp(Math.round((size.width * (open[3] - top)) / PT2_PER_PIN), 3, 10),
-    pinSites: figures
-      .map((figure) => ({ figure, ...toScreen(camera, size, figure.anchor) }))
-      .filter((site) => boxHolds(open, site) && !(buttons && boxesOverlap(buttons, pinBox(site))))
-      .map((site) => ({ ...site, isClear: isFree(pinBox(site)) })),
-  };
+  const onScreen = [sidePt, PIN.heightPt + PIN.tailPt, size.width - sidePt, size.height];
+  return figures
+    .map((figure) => ({ figure, ...toScreen(camera, size, figure.anchor) }))
+    .filter((site) => boxHolds(onScreen, site))
+    .filter((site) => isUncovered(pinBox(site)) && isUncovered(boxAround(site, 1)))
+    .map((site) => ({ ...site, isClear: isFree(pinBox(site)) }));
 };
 
 /**
@@ -97,18 +100,21 @@ export const planView = (content, { camera, size, marginPt = 0, insets = NO_INSE
     marginPt,
     box: boxInView(camera, size, marginPt),
     level: detailLevelAt(camera.mPerPt),
-    // From here a shoreline's strip is wide enough to carry an edge of its own.
-    isClose: camera.mPerPt < 40,
+    isClose: isClose(camera),
   };
   const figures = planFigures(spots, frame);
   const { marks, labels, isFree } = planLettering(content, figures, frame);
+  const covered = coveredBoxes(size, insets);
+  const isUncovered = (box) => !covered.some((control) => boxesOverlap(control, box));
+  const openPt2 = size.width * (size.height - insets.top - insets.bottom);
   return {
     ...frame,
     spots,
     figures,
     marks,
-    labels,
-    ...planPins(figures, isFree, frame, insets),
+    labels: labels.filter((label) => isUncovered(label.box)),
+    pinSites: planPinSites(figures, frame, { isFree, isUncovered }),
+    pinCount: clamp(Math.round(openPt2 / PT2_PER_PIN), 3, 10),
     outerFringe: tilesIn(coast.outerFringe, frame),
     innerFringe: tilesIn(coast.innerFringe, frame),
     land: tilesIn(coast.land, frame),
