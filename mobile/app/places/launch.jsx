@@ -1,10 +1,15 @@
+import { useSelector } from 'react-redux';
 import { describeSource, LAUNCH_KINDS } from '../../components/places/accessWords.js';
 import PlacePage from '../../components/places/PlacePage.jsx';
 import { joinFacts } from '../../components/places/spotWords.js';
 import Card from '../../components/ui/Card.jsx';
 import ListRow from '../../components/ui/ListRow.jsx';
 import Type from '../../components/ui/Type.jsx';
+import { useForecast } from '../../hooks/useForecast.js';
 import { launchById } from '../../services/launches.js';
+import { selectChosenDate, selectChosenSlotMs } from '../../store/forecast/index.js';
+import AdvisoryBanners from '../shared/advisory-banners.jsx';
+import { LastUpdated, StandingNotice } from '../shared/forecast-standing.jsx';
 import LaunchSpots from './launch-spots.jsx';
 import UnknownPlace from './unknown-place.jsx';
 
@@ -20,19 +25,21 @@ const factsOf = (launch) =>
     { icon: 'body-outline', title: 'Restrooms', value: YES_OR_NO[launch.restrooms] },
   ].filter(({ value }) => value);
 
-const Launch = ({ route, navigation }) => {
-  const launch = launchById(route.params.launchId);
-  if (!launch) return <UnknownPlace kind="Launch" />;
-
+const KnownLaunch = ({ launch, onBack }) => {
+  const date = useSelector(selectChosenDate);
+  const slotMs = useSelector(selectChosenSlotMs);
+  const { forecast, ...standing } = useForecast(launch.region, date);
+  const view = forecast?.hourly ? forecast.viewAt(slotMs) : forecast?.window;
   const kind = LAUNCH_KINDS[launch.kind];
   return (
     <PlacePage
-      chart={{ position: launch }}
+      chart={{ position: launch, view }}
       name={launch.name}
       icon={kind.icon}
       facts={joinFacts([kind.name, launch.operator])}
-      onBack={navigation.goBack}
+      onBack={onBack}
     >
+      <AdvisoryBanners region={launch.region} isCompact />
       <Card>
         {factsOf(launch).map((fact) => (
           <ListRow key={fact.title} accessible {...fact} />
@@ -41,9 +48,17 @@ const Launch = ({ route, navigation }) => {
           {describeSource(launch)}
         </Type>
       </Card>
-      <LaunchSpots launch={launch} />
+      <StandingNotice standing={standing} />
+      <LaunchSpots launch={launch} date={date} view={view} />
+      <LastUpdated standing={standing} />
     </PlacePage>
   );
+};
+
+const Launch = ({ route, navigation }) => {
+  const launch = launchById(route.params.launchId);
+  if (!launch) return <UnknownPlace kind="Launch" />;
+  return <KnownLaunch launch={launch} onBack={navigation.goBack} />;
 };
 
 export default Launch;

@@ -1,3 +1,4 @@
+import { formatDate } from '@grassline/rules/time';
 import { useDispatch, useSelector } from 'react-redux';
 import KeyFigures from '../../components/places/KeyFigures.jsx';
 import { describeDay, describeDuration, describeSpan } from '../../components/today/timeWords.js';
@@ -39,7 +40,8 @@ const SpotFigures = ({ spot, date, window, onPickSlot }) => {
         {
           label: `Best window ${describeDay(date, today)}`,
           value: window && describeSpan(window),
-          detail: window && describeWait(window, nowMs),
+          detail:
+            window && date === today ? describeWait(window, nowMs) : formatDate(date, 'short'),
           onPress: hasPro && window ? () => onPickSlot(window.startMs) : undefined,
         },
         hasPro

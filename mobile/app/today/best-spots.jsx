@@ -1,15 +1,14 @@
 import { windowScore } from '@grassline/rules/scoring';
 import { rankSpots, shortList, suitsAccess } from '@grassline/rules/spots';
-import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import SpotRow from '../../components/places/SpotRow.jsx';
 import { describeSpan, spanOf } from '../../components/today/timeWords.js';
 import Card from '../../components/ui/Card.jsx';
 import Segments from '../../components/ui/Segments.jsx';
 import Type from '../../components/ui/Type.jsx';
 import { ACCESS_OPTIONS } from '../../config/access.js';
 import { accessChosen, selectAccess } from '../../store/preferences.js';
+import SpotRows from '../shared/spot-rows.jsx';
 
 const SHOWN_SPOTS = 5;
 
@@ -28,7 +27,6 @@ const viewToFish = (forecast, remainingWindow) => {
 /** @param {{ atlas: object, forecast: object, remainingWindow?: object | null }} props */
 const BestSpots = ({ atlas, forecast, remainingWindow }) => {
   const dispatch = useDispatch();
-  const navigation = useNavigation();
   const access = useSelector(selectAccess);
 
   const view = useMemo(() => viewToFish(forecast, remainingWindow), [forecast, remainingWindow]);
@@ -52,15 +50,7 @@ const BestSpots = ({ atlas, forecast, remainingWindow }) => {
         value={access}
         onChange={(chosen) => dispatch(accessChosen(chosen))}
       />
-      {entries.map((entry) => (
-        <SpotRow
-          key={entry.spot.id}
-          entry={entry}
-          onPress={() =>
-            navigation.navigate('SpotDetail', { spotId: entry.spot.id, slotMs: view.startMs })
-          }
-        />
-      ))}
+      <SpotRows entries={entries} view={view} />
     </Card>
   );
 };

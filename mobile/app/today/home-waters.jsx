@@ -2,12 +2,12 @@ import { REGIONS } from '@grassline/rules/regions';
 import { shelterOf } from '@grassline/rules/spots';
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import SpotRow from '../../components/places/SpotRow.jsx';
 import { describeSpan } from '../../components/today/timeWords.js';
 import Card from '../../components/ui/Card.jsx';
 import ListRow from '../../components/ui/ListRow.jsx';
 import Type from '../../components/ui/Type.jsx';
-import { selectHomeSpotIds } from '../../store/logbook/index.js';
+import { selectHomeSpotIds, selectLogStatus } from '../../store/logbook/index.js';
+import SpotRows from '../shared/spot-rows.jsx';
 
 // Not `rankSpots`, which would leave out a home water that is closed or has no score.
 const entryFor = (spot, view) => {
@@ -24,7 +24,9 @@ const entryFor = (spot, view) => {
 const HomeWaters = ({ region, atlas, view }) => {
   const navigation = useNavigation();
   const spots = useSelector(selectHomeSpotIds).map(atlas.spot).filter(Boolean);
+  const isLogRead = useSelector(selectLogStatus) === 'loaded';
 
+  if (!isLogRead) return null;
   if (spots.length === 0) {
     return (
       <Card>
@@ -48,15 +50,7 @@ const HomeWaters = ({ region, atlas, view }) => {
         </Type>
       }
     >
-      {entries.map((entry) => (
-        <SpotRow
-          key={entry.spot.id}
-          entry={entry}
-          onPress={() =>
-            navigation.navigate('SpotDetail', { spotId: entry.spot.id, slotMs: view?.startMs })
-          }
-        />
-      ))}
+      <SpotRows entries={entries} view={view} />
     </Card>
   );
 };

@@ -14,10 +14,10 @@ const SHELTER_NOTICES = {
 
 const tilesOf = (tide, weather) => [
   {
-    label: 'Predicted tide',
+    label: 'Tide',
     icon: 'water-outline',
     value: formatFeet(tide.height_ft),
-    detail: TIDE_PHASE_NAMES[tide.phase],
+    detail: `${TIDE_PHASE_NAMES[tide.phase]} (predicted)`,
   },
   {
     label: 'Wind',
@@ -56,7 +56,9 @@ const ConditionsCard = ({ title, spot, view, isSample }) => {
         <Notice
           kind="warning"
           lead="Very low water."
-          text="The predicted tide is below 0 ft, so this flat may be too thin to float a boat."
+          text={
+            'The predicted tide is below 0\u00A0ft, so this flat may be too thin to float a boat.'
+          }
         />
       )}
     </Card>

@@ -19,9 +19,11 @@ const DOT_PT = 14;
 const Pin = ({ plot, atMs, isCursor = false }) => {
   const styles = useStyles();
   const { x, y } = plot.pointAt(atMs);
+  // Highs are labelled above the curve and lows below, so the cursor's line runs the other way.
+  const line = y < plot.floorY / 2 ? { top: y, height: plot.floorY - y } : { height: y };
   return (
     <>
-      {isCursor && <View style={[styles.cursor, { left: x - 1, height: plot.floorY }]} />}
+      {isCursor && <View style={[styles.cursor, line, { left: x - 1 }]} />}
       <View
         style={[
           styles.dot,

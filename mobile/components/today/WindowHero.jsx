@@ -1,32 +1,13 @@
-import { useId } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { View } from 'react-native';
 import { RADIUS, SHADOWS, SPACE } from '../../config/theme.js';
-import { themedStyles, useColors } from '../../hooks/useTheme.js';
+import { themedStyles } from '../../hooks/useTheme.js';
+import DeepWater from '../ui/DeepWater.jsx';
 import Icon from '../ui/Icon.jsx';
 import Notice from '../ui/Notice.jsx';
 import ScoreBadge from '../ui/ScoreBadge.jsx';
 import Tag from '../ui/Tag.jsx';
 import Type from '../ui/Type.jsx';
 import { describeSpan, spanOf } from './timeWords.js';
-
-const DeepWater = () => {
-  const id = useId();
-  const { blue, deepBlue } = useColors();
-  return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%" viewBox="0 0 1 1" preserveAspectRatio="none">
-        <Defs>
-          <LinearGradient id={id} x1={0} y1={0} x2={1} y2={1}>
-            <Stop offset={0} stopColor={blue} />
-            <Stop offset={1} stopColor={deepBlue} />
-          </LinearGradient>
-        </Defs>
-        <Rect width={1} height={1} fill={`url(#${id})`} />
-      </Svg>
-    </View>
-  );
-};
 
 const OtherWindow = ({ label, window }) => {
   const styles = useStyles();
