@@ -33,15 +33,15 @@ const LEAST_WIDTH_M = 20;
 const LEAST_SHARE_OF_LARGEST = 0.15;
 
 /** The cell closest to a place that `suits`, or a refusal saying `what` is missing. */
-export const snap = (place, what, suits) => {
-  const cell = nearestCell(cellAt(toPoint(place)), SNAP_M, suits);
-  if (cell === undefined) throw new Refusal(`No ${what} within ${SNAP_M} m`);
+export const snap = (place, what, suits, withinM = SNAP_M) => {
+  const cell = nearestCell(cellAt(toPoint(place)), withinM, suits);
+  if (cell === undefined) throw new Refusal(`No ${what} within ${withinM} m`);
   return cell;
 };
 
-/** Removes every arm of a shape that is narrower than `widthM`. */
-export const withoutArms = (shape, widthM) =>
-  overlap(shape, grow(grow(shape, -widthM / 2), widthM / 2 + OUTLINE_TOLERANCE_M));
+/** Removes every arm narrower than `widthM`. `choose` picks among the bodies that they joined. */
+export const withoutArms = (shape, widthM, choose = (bodies) => bodies) =>
+  overlap(shape, grow(choose(grow(shape, -widthM / 2)), widthM / 2 + OUTLINE_TOLERANCE_M));
 
 /** Drops the scraps and slivers that cutting leaves, and refuses a shape that is nothing more. */
 export const withoutScraps = (shape) => {

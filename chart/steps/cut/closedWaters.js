@@ -1,15 +1,29 @@
 import { regionAt } from '../gazetteer/regions.js';
-import { alongside, merge, piecesOf, areaM2, toGeometry, toPoint } from '../water/shapes.js';
+import {
+  alongside,
+  areaM2,
+  around,
+  merge,
+  piecesOf,
+  toGeometry,
+  toPoint,
+} from '../water/shapes.js';
 import { createBoard } from './board.js';
 import { cutBay, withPockets } from './enclosed.js';
+import { islandOf } from './strips.js';
 
-const LARGEST_BASIN_M2 = 1.5e6;
+const LARGEST_BASIN_M2 = 1e6;
+const LONGEST_BASIN_M = 3000;
 const SCRAP_M2 = 1500;
 
+// A zone drawn across the mouth of a basin closes all the water behind it.
+const withBasins = (board, zone) =>
+  withPockets(board, board.freePartOf(zone), LARGEST_BASIN_M2, LONGEST_BASIN_M);
+
 const OUTLINES = {
-  area: (board, { line }) => board.freePartOf(merge([[line.map(toPoint)]])),
-  band: (board, { line, reach_m: [reachM] }) =>
-    withPockets(board, board.freePartOf(alongside(line.map(toPoint), reachM)), LARGEST_BASIN_M2),
+  area: (board, { line }) => withBasins(board, merge([[line.map(toPoint)]])),
+  band: (board, water) => withBasins(board, alongside(water.line.map(toPoint), water.reach_m[0])),
+  key: (board, water) => board.freePartOf(around(islandOf(board.sea, water)[0], water.reach_m[0])),
   bay: cutBay,
 };
 

@@ -66,11 +66,15 @@ export const createDescriber = (sea, gazetteer) => {
   );
   const closedWater = lookUp(gazetteer.closedWaters, 'closed-waters.csv');
   const accessRule = lookUp(gazetteer.accessRules, 'access-rules.csv');
-  const gauges = byId(gazetteer.gauges);
-  const placesFrom = createRoutes(sea, [
-    ...stations.map((station) => ({ ...station, ...gauges.get(station.id), kind: 'station' })),
+  const outlets = byId(gazetteer.outlets);
+  const destinations = [
+    ...stations.map((station) => ({ ...station, kind: 'station' })),
     ...gazetteer.launches,
-  ]);
+  ];
+  const placesFrom = createRoutes(
+    sea,
+    destinations.map((place) => ({ ...place, outlet: outlets.get(place.id) })),
+  );
 
   const statusOf = (place) => {
     const { state = 'open', note, reported } = statuses.get(place.id) ?? {};

@@ -19,21 +19,19 @@ import { snap, withoutArms, withoutScraps } from './board.js';
 
 const LARGEST_SPOT_M2 = 8e6;
 const CANAL_WIDTH_M = 80;
-const CENTRING_M = 120;
 const LOOK_BEYOND_M = 300;
+const NARROWEST_MOUTH_M2 = 40;
 
-/** The widest water within a short drift of a cell. */
-export const centreNear = (board, cell, driftM = CENTRING_M) =>
-  reachable(cell, driftM, board.isFree).reduce((best, other) =>
-    board.sea.clearanceM(other) > board.sea.clearanceM(best) ? other : best,
-  );
-
-const pieceAt = (shape, point) => piecesOf(shape).find((piece) => contains(piece, point)) ?? [];
+/** A cove's name may be printed just outside it, so the largest piece stands in. */
+const pieceAt = (shape, point) => {
+  const pieces = piecesOf(shape);
+  return pieces.find((piece) => contains(piece, point)) ?? pieces[0] ?? [];
+};
 
 /** Adds the dead ends that a shape seals off, such as the head of a winding bayou. */
-export const withPockets = (board, shape, largestM2) => {
+export const withPockets = (board, shape, largestM2, deepestM = 1200) => {
   if (shape.length === 0) return shape;
-  const box = boxOf(shape, 1200);
+  const box = boxOf(shape, deepestM);
   const edge = grow(shape, 2);
   const pockets = piecesOf(subtract(board.freePartOf(boxShape(box)), edge))
     .filter(
@@ -46,9 +44,18 @@ export const withPockets = (board, shape, largestM2) => {
 
 const finish = (board, water, centre) => {
   const canalM = Math.min(CANAL_WIDTH_M, 0.6 * board.sea.clearanceM(centre));
-  const shape = withoutScraps(pieceAt(withoutArms(water, canalM), centreOf(centre)));
+  const ownPiece = (pieces) => pieceAt(pieces, centreOf(centre));
+  const shape = withoutScraps(ownPiece(withoutArms(water, canalM, ownPiece)));
   if (areaM2(shape) > LARGEST_SPOT_M2) throw new Refusal('Over 8 km², so a label and not a spot');
   return shape;
+};
+
+const countMouths = (sea, shape) => {
+  const rim = subtract(grow(shape, CELL_M / 2), [
+    ...grow(shape, 2),
+    ...sea.landIn(boxOf(shape, 100)),
+  ]);
+  return piecesOf(rim).filter((piece) => areaM2(piece) >= NARROWEST_MOUTH_M2).length;
 };
 
 /** The water between the shores within reach of a pass's line, closed headland to headland. */
@@ -59,7 +66,10 @@ export const cutPass = (board, place) => {
   if (piecesOf(shores).length < 2) throw new Refusal('No shore on both sides');
   const between = board.freePartOf(overlap(hullOf(shores.flat()), corridor));
   const water = pieceAt(between, centreOf(centre));
-  return finish(board, withPockets(board, water, 0.15 * areaM2(water)), centre);
+  const pass = finish(board, water, centre);
+  if (countMouths(board.sea, pass) < 2)
+    throw new Refusal('The coast does not leave it open at both ends');
+  return pass;
 };
 
 /** For each cell of a zone, the clearance at the tightest point of the widest way to it. */
@@ -96,11 +106,7 @@ const waterOutside = (board, centre, reachM) => {
 /** The water within reach of a bay's position, up to its necks, closed headland to headland. */
 export const cutBay = (board, place) => {
   const [reachM] = place.reach_m;
-  const centre = centreNear(
-    board,
-    snap(place, 'free water', board.isFree),
-    Math.min(CENTRING_M, reachM / 8),
-  );
+  const centre = snap(place, 'free water', board.isFree);
   const outside = waterOutside(board, centre, reachM);
   const inside = reachable(centre, reachM, (cell) => board.isFree(cell) && !outside.has(cell));
   const shore = inside.filter(board.sea.isShore).map(centreOf);

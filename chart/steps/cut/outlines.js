@@ -6,6 +6,7 @@ import { centreOf } from '../water/grid.js';
 import {
   alongside,
   around,
+  overlap,
   piecesOf,
   toCoordinates,
   toGeometry,
@@ -18,10 +19,30 @@ import { cutFlat, flatSeeds, shareFlats } from './flats.js';
 import { cutStrip, shareStrips, stripSeeds } from './strips.js';
 
 const ANCHOR_PRECISION = 2;
+const ANCHOR_NEAR_M = 300;
+const ROOMY_SHARE = 0.7;
 
-const anchorIn = (shape) => {
-  const rings = piecesOf(shape)[0].map((ring) => ring.map(({ x, y }) => [x, y]));
-  const [x, y] = polylabel(rings, ANCHOR_PRECISION).map(Math.round);
+// A pier's recorded position is often its landward end.
+const PIER_SNAP_M = 200;
+
+const poleOf = (shape) => {
+  const [piece] = piecesOf(shape);
+  return (
+    piece &&
+    polylabel(
+      piece.map((ring) => ring.map(({ x, y }) => [x, y])),
+      ANCHOR_PRECISION,
+    )
+  );
+};
+
+/** The roomiest water in a shape. A strip is as roomy all along, so its own position decides. */
+const anchorIn = (shape, place) => {
+  const pole = poleOf(shape);
+  const nearPole = poleOf(overlap(shape, around([toPoint(place)], ANCHOR_NEAR_M)));
+  const [x, y] = (nearPole?.distance >= ROOMY_SHARE * pole.distance ? nearPole : pole).map(
+    Math.round,
+  );
   return { x, y };
 };
 
@@ -35,7 +56,7 @@ const cutAlong = (widen) => (board, place) =>
   withoutScraps(board.freePartOf(widen(place.line.map(toPoint), place.reach_m[0])));
 
 const drawStructure = (sea, place) => {
-  const anchor = centreOf(snap(place, 'water', sea.isWater));
+  const anchor = centreOf(snap(place, 'water', sea.isWater, PIER_SNAP_M));
   const geometry =
     place.shape === 'point'
       ? { type: 'Point', coordinates: toCoordinates(anchor) }
@@ -75,7 +96,7 @@ export const createCutter = (sea, closedOutlines) => {
     each(places, shapes, (place) => {
       const shape = cut(board, place);
       board.take(shape);
-      cuts.set(place, { shape, anchor: anchorIn(shape), geometry: toGeometry(shape) });
+      cuts.set(place, { shape, anchor: anchorIn(shape, place), geometry: toGeometry(shape) });
     });
 
   const board = openBoard();
@@ -106,7 +127,9 @@ export const createCutter = (sea, closedOutlines) => {
       );
       inTurn(banks, places, ['bank'], (_, place) => cutStrip(banks, strips.get(place) ?? []));
       inTurn(board, smallestFirst, ['pass'], cutPass);
-      inTurn(board, smallestFirst, ['bay'], cutBay);
+      inTurn(board, smallestFirst, ['bay'], (_, place) =>
+        withoutScraps(banks.freePartOf(cutBay(board, place))),
+      );
       each(places, ['bank'], (place) => board.take(cuts.get(place).shape));
       cutStrips(places, ['mouth', 'shore', 'key']);
     },

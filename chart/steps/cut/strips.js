@@ -1,5 +1,5 @@
 import { Refusal } from '../gazetteer/refusal.js';
-import { CELL_M, cellAt, cellsIn, centreOf, nearestCell, spread } from '../water/grid.js';
+import { CELL_M, cellAt, cellsIn, spread } from '../water/grid.js';
 import { grow, perimeterM, toPoint } from '../water/shapes.js';
 import { snap, withoutArms, withoutScraps } from './board.js';
 
@@ -10,10 +10,7 @@ const LONGEST_KEY_SHORE_M = 15_000;
 const SLIVER_M = 16;
 
 /** The land that a key's position is on, or just off. */
-export const islandOf = (sea, place) => {
-  const cell = nearestCell(cellAt(toPoint(place)), KEY_SNAP_M, sea.isLand);
-  return cell === undefined ? undefined : sea.islandAt(centreOf(cell));
-};
+export const islandOf = (sea, place) => sea.islandNear(cellAt(toPoint(place)), KEY_SNAP_M);
 
 // Only a creek's mouth and a park's bank run into narrow water; that keeps the rest out of canals.
 const mayHold = (board, cell, { shape }) =>
@@ -37,9 +34,19 @@ export const stripSeeds = (board, place) => {
 /** Neighbours share out the shore between them, and then the water off it. */
 export const shareStrips = (board, seeds) => {
   const { sea } = board;
+  const landBy = (cell) => sea.islandNear(cell, ALONG_SHORE_M);
+  const homes = new Map(seeds.map(({ cell, owner }) => [owner, landBy(cell)]));
+  const isOwnLand = (island, place) =>
+    place.shape === 'mouth' ||
+    place.shape === 'key' ||
+    island === homes.get(place) ||
+    sea.isIslet(island);
   const stretches = spread(
     seeds,
-    (cell, place) => sea.clearanceM(cell) <= ALONG_SHORE_M && mayHold(board, cell, place),
+    (cell, place) =>
+      sea.clearanceM(cell) <= ALONG_SHORE_M &&
+      mayHold(board, cell, place) &&
+      isOwnLand(landBy(cell), place),
   );
   const shoreSeeds = [...stretches].flatMap(([place, cells]) =>
     cells

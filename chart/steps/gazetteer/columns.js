@@ -182,14 +182,14 @@ export const TABLES = {
       to: day,
       summary: text,
       citation: text,
-      shape: oneOf(['area', 'band', 'bay', 'point']),
+      shape: oneOf(['area', 'band', 'key', 'bay', 'point']),
       ...position,
       reach_m: listOf(z.number().positive(), Number),
       line,
       records: listOf(z.string()),
     },
   ],
-  gauges: ['gauges', { id: text, name: text, ...position, reason: text }],
+  outlets: ['outlets', { id: text, name: text, ...position, reason: text }],
   labels: [
     'labels',
     {

@@ -41,7 +41,7 @@ export const writeGazetteer = (gazetteer, folder = GAZETTEER_FOLDER) => {
   const files = Object.entries(TABLES).map(([key, [file, columns]]) => {
     const cells = gazetteer[key].map((row) =>
       Object.entries(columns).map(([name, column]) =>
-        isBlank(row[name]) ? '' : column.encode(row[name]),
+        column.encode(isBlank(row[name]) ? column.decode('') : row[name]),
       ),
     );
     return [join(folder, `${file}.csv`), stringify([Object.keys(columns), ...cells])];

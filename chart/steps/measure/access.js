@@ -3,28 +3,39 @@ import { distanceM } from '@grassline/rules/geometry';
 import { facesGulf } from '../cut/exposure.js';
 import { islandOf } from '../cut/strips.js';
 import { cellAt, centreOf, nearestCell } from '../water/grid.js';
-import { contains, gapM, middleOf, toPoint, toPosition, toShape } from '../water/shapes.js';
+import { contains, gapM, grow, middleOf, toPoint, toPosition, toShape } from '../water/shapes.js';
 import { fromRecord } from './records.js';
 import { positionOf } from './sources.js';
 
 const OSM = { source: 'OpenStreetMap', as_of: '2026' };
+const WATERFRONT_M = 70;
 const WALK_TO_WATER_M = 250;
 const SAME_SITE_M = 300;
-const BANKS_APART_M = 500;
-const BEACHES_APART_M = 1300;
+const JETTY_FOOT_M = 500;
+const APART_M = { bank: 500, shore: SAME_SITE_M };
+const BEACHES_APART_M = 1800;
 
 // Other launches are often a gap in the mangroves, with no bank to fish from.
 const PARK_OF_LAUNCH = /^.*? (Park|Beach|Causeway)( Park)?\b/;
 
+const touchesWater = (park) =>
+  park.sea_m <= WATERFRONT_M ||
+  park.fishing_listed ||
+  park.kind !== 'park' ||
+  park.amenities.some((amenity) => /ramp|launch|swim/.test(amenity));
+
 const readParks = (sources) =>
-  ['access/shore-access', 'access/osm-shore-access'].flatMap(sources.points).map((park) => ({
-    ...park,
-    ...fromRecord(park.id),
-    kind: park.kind.startsWith('beach') ? 'beach' : 'park',
-    restrooms: park.amenities.includes('restrooms') || null,
-    source: park.publisher.replace('OSM', OSM.source),
-    rank: (park.fishing_listed ? 4 : 1) + Math.min(2, park.amenities.length),
-  }));
+  ['access/shore-access', 'access/osm-shore-access']
+    .flatMap(sources.points)
+    .filter(touchesWater)
+    .map((park) => ({
+      ...park,
+      ...fromRecord(park.id),
+      kind: park.kind.startsWith('beach') ? 'beach' : 'park',
+      restrooms: park.amenities.includes('restrooms') || null,
+      source: park.publisher.replace('OSM', OSM.source),
+      rank: (park.fishing_listed ? 4 : 1) + Math.min(2, park.amenities.length),
+    }));
 
 const middleOfBeach = (geometry) => {
   if (geometry.type === 'Point') return positionOf(geometry.coordinates);
@@ -53,19 +64,17 @@ const readBeaches = (sources) =>
     }))
     .filter(({ name }) => name);
 
-const readPublicBeachLots = (sources) =>
-  sources
-    .points('access/osm-beach-parking')
-    .filter((lot) => lot.kind === 'parking' && (lot.access === 'yes' || lot.fee === 'yes'))
-    .map(({ id, lat, lon }) => ({
-      ...fromRecord(id),
-      lat,
-      lon,
-      kind: 'beach',
-      parking: true,
-      ...OSM,
-      rank: 0,
-    }));
+const readBeachLots = (sources) =>
+  sources.points('access/osm-beach-parking').map(({ id, kind, lat, lon }) => ({
+    ...fromRecord(id),
+    lat,
+    lon,
+    kind: 'beach',
+    parking: kind === 'parking' || null,
+    restrooms: kind === 'toilets' || null,
+    ...OSM,
+    rank: 0,
+  }));
 
 const parksOfLaunches = (launches) =>
   launches
@@ -75,8 +84,15 @@ const parksOfLaunches = (launches) =>
       ...fromRecord(`${launch.record}:bank`),
       name: launch.name.match(PARK_OF_LAUNCH)[0],
       kind: 'park',
+      // A ramp is often open when its park is not.
+      hours: null,
       rank: 2,
     }));
+
+const watersideOf = (sea, position) => {
+  const cell = nearestCell(cellAt(toPoint(position)), WALK_TO_WATER_M, sea.isWide);
+  return cell === undefined ? undefined : centreOf(cell);
+};
 
 /**
  * Every place where a source shows that the public can walk to the water, best evidence first.
@@ -87,11 +103,11 @@ export const readEntrances = (sea, sources, launches) =>
     ...readParks(sources),
     ...readBeaches(sources),
     ...parksOfLaunches(launches),
-    ...readPublicBeachLots(sources),
+    ...readBeachLots(sources),
   ]
     .flatMap((entrance) => {
-      const cell = nearestCell(cellAt(toPoint(entrance)), WALK_TO_WATER_M, sea.isWide);
-      return cell === undefined ? [] : { ...entrance, waterside: centreOf(cell) };
+      const waterside = watersideOf(sea, entrance);
+      return waterside ? { ...entrance, waterside } : [];
     })
     .sort((a, b) => b.rank - a.rank);
 
@@ -105,6 +121,11 @@ const accessBy = ({ name, kind, parking, restrooms, hours, source, as_of: asOf }
   as_of: asOf,
 });
 
+const isOnGulf = (sea, place) => {
+  const waterside = watersideOf(sea, place);
+  return waterside !== undefined && facesGulf(sea, waterside, 'shoreline');
+};
+
 /** A shoreline for each named entrance that has none close by. */
 export const proposeBanks = (sea, entrances, places) => {
   const shorelines = places.filter(({ shape }) => shape === 'shore' || shape === 'bank');
@@ -112,7 +133,7 @@ export const proposeBanks = (sea, entrances, places) => {
     .filter(({ name }) => name)
     .flatMap((entrance) => {
       const { id, record, name, waterside, as_of: asOf } = entrance;
-      const isGulfBeach = facesGulf(sea, waterside, 'shoreline');
+      const isGulfBeach = isOnGulf(sea, entrance);
       const shape = isGulfBeach ? 'shore' : 'bank';
       const bank = {
         id,
@@ -123,24 +144,39 @@ export const proposeBanks = (sea, entrances, places) => {
         ...toPosition(waterside),
         as_of: asOf,
       };
-      const apartM = isGulfBeach ? BEACHES_APART_M : BANKS_APART_M;
-      if (shorelines.some((other) => distanceM(bank, other) < apartM)) return [];
+      const isServedBy = (other) =>
+        distanceM(bank, other) < (isGulfBeach ? BEACHES_APART_M : APART_M[other.shape]);
+      if (shorelines.some((other) => isServedBy(other) && isOnGulf(sea, other) === isGulfBeach))
+        return [];
       shorelines.push(bank);
       return bank;
     });
 };
 
-const entranceTo = (sea, place, cut, entrances) => {
-  if (place.type === 'shoreline') {
-    const isOwn = ({ id }) => id === place.id;
-    return (
-      entrances.find(isOwn) ?? entrances.find(({ waterside }) => contains(cut.shape, waterside))
+/** A Gulf beach can be walked from end to end. Other shores are private but for their parks. */
+const entranceToShoreline = (sea, place, cut, entrances) => {
+  const own = entrances.find(({ id }) => id === place.id);
+  if (own || place.shape !== 'shore') return own;
+  const opensOnIt = ({ name, waterside }) => name && contains(cut.shape, waterside);
+  if (!facesGulf(sea, cut.anchor, place.type)) {
+    return entrances.find(
+      (entrance) => distanceM(place, entrance) <= SAME_SITE_M && opensOnIt(entrance),
     );
   }
+  const hinterland = grow(cut.shape, WALK_TO_WATER_M);
+  const lots = entrances.filter(
+    (lot) => !lot.name && lot.parking && contains(hinterland, toPoint(lot)),
+  );
+  const nearestOf = (ways) => least(ways, (way) => distanceM(place, way));
+  return nearestOf(entrances.filter(opensOnIt)) ?? nearestOf(lots);
+};
+
+const entranceTo = (sea, place, cut, entrances) => {
+  if (place.type === 'shoreline') return entranceToShoreline(sea, place, cut, entrances);
   if (place.type !== 'jetty') return undefined;
   // Rocks are reached from the side of the pass that they start on.
   const isAtFoot = (entrance) =>
-    distanceM(place, entrance) <= BANKS_APART_M && islandOf(sea, place) === islandOf(sea, entrance);
+    distanceM(place, entrance) <= JETTY_FOOT_M && islandOf(sea, place) === islandOf(sea, entrance);
   return entrances.find(isAtFoot);
 };
 
@@ -154,11 +190,13 @@ export const findAccess = (sea, place, cut, entrances) => {
     place.type === 'bridge'
       ? []
       : entrances.filter((other) => distanceM(entrance ?? place, other) <= SAME_SITE_M);
+  const isOwnPark = ({ name, hours }) => hours && access.via?.startsWith(name);
   const isRecorded = (amenity) => access[amenity] ?? (site.some((other) => other[amenity]) || null);
   return {
     id: place.id,
     ...access,
     via: entrance?.id === place.id ? place.name : (access.via ?? place.name),
+    hours: access.hours ?? site.find(isOwnPark)?.hours,
     parking: isRecorded('parking'),
     restrooms: isRecorded('restrooms'),
   };

@@ -10,6 +10,7 @@ import { mergeRows } from './records.js';
 export const createDraft = (gazetteer, report) => {
   const established = byId(gazetteer.places);
   const leftOut = byId(gazetteer.leftOut);
+  const reported = new Set();
   const districts = gazetteer.labels.filter(({ kind }) => kind !== 'island');
 
   const draft = {
@@ -25,7 +26,8 @@ export const createDraft = (gazetteer, report) => {
     /** @returns {boolean} whether the place is gone */
     reject(place, reason) {
       if (established.has(place.id)) {
-        report(`Check ${place.name} (${place.id}): ${reason}`);
+        if (!reported.has(place.id)) report(`Check ${place.name} (${place.id}): ${reason}`);
+        reported.add(place.id);
         return false;
       }
       leftOut.set(place.id, { ...place, reason });

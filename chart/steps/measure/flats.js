@@ -1,34 +1,43 @@
 import { cumsum, maxIndex, range, sum } from 'd3-array';
-import { distanceM } from '@grassline/rules/geometry';
-import { compassWord } from '@grassline/rules/wording';
 import { isWithinReach, outwardM } from '../cut/flats.js';
 import { COLUMNS, ROWS, centreOf } from '../water/grid.js';
 import { indexBoxes } from '../water/sea.js';
-import { bearingDeg, gapM, toPoint, toPosition } from '../water/shapes.js';
+import { bearingDeg, gapM, middleOf, toPoint, toPosition } from '../water/shapes.js';
+import { UNNAMED } from './flatNames.js';
 import { fromRecord } from './records.js';
 import { toTens } from './sizes.js';
 
-export const FLAT_LENGTH_M = 3200;
+export const FLAT_LENGTH_M = 3600;
 
 const SAMPLE_CELLS = 5;
 const SAMPLE_RADIUS_UNITS = 600;
 const LEAST_HECTARES = 11;
-const FLATS_APART_M = 1450;
-const FLATS_APART_OVER_LAND_M = 800;
-const FARTHEST_LANDMARK_M = 3500;
+const FLATS_APART_M = 1550;
+const FLATS_APART_OVER_LAND_M = 1150;
+const MEADOW_EDGE_M = 1400;
+const SHOAL_FT = 4;
+const SATELLITE_YEAR = 2024;
 
 const SECTORS = 16;
 const REACH_STEP_M = 20;
-const BARE_WEIGHT = -0.6;
+const BARE_WEIGHT = -0.5;
 
 // A flat that follows the shore reads better than one drawn round a point, so it wins near ties.
 const SHOAL_HANDICAP = 0.92;
 
+/** North of Clearwater the grass runs out into the Gulf for miles, and only its edge is a flat. */
+const isGulfMeadow = (sea, cell) => {
+  const { lat, lon } = toPosition(centreOf(cell));
+  return lat > 28 && (lon < -82.852 || (lat > 28.16 && sea.clearanceM(cell) > MEADOW_EDGE_M));
+};
+
+const isFlatIn = (sea, surveys) => (cell) => surveys.isFlat(cell) && !isGulfMeadow(sea, cell);
+
 /** The thickest grass that no flat is near yet, one point to a flat. */
-const findGrassBeds = (board, surveys, settled) => {
+const findGrassBeds = (board, isFlat, settled) => {
   const samples = range(0, ROWS, SAMPLE_CELLS).flatMap((row) =>
     range(row * COLUMNS, (row + 1) * COLUMNS, SAMPLE_CELLS)
-      .filter((cell) => board.isFree(cell) && surveys.isFlat(cell))
+      .filter((cell) => board.isFree(cell) && isFlat(cell))
       .map(centreOf),
   );
   const index = indexBoxes(samples.map(({ x, y }) => [x, y, x, y]));
@@ -56,46 +65,16 @@ const findGrassBeds = (board, surveys, settled) => {
     });
 };
 
-const landmarkName = ({ name }) => name.replace(/, .*| mouth$/, '');
-
-/** Each flat takes the name of its nearest landmark, and a second one there adds its direction. */
-const nameFlats = (flats, landmarks, usedNames) => {
-  const names = new Map();
-  const choices = flats.flatMap((flat) =>
-    landmarks.flatMap((landmark) => {
-      const awayM = distanceM(flat, landmark);
-      if (awayM > FARTHEST_LANDMARK_M) return [];
-      const direction = compassWord(bearingDeg(toPoint(landmark), toPoint(flat)));
-      return [
-        { flat, name: `${landmarkName(landmark)} flat`, costM: awayM },
-        { flat, name: `${landmarkName(landmark)} ${direction} flat`, costM: 1.3 * awayM + 300 },
-      ];
-    }),
-  );
-  for (const { flat, name } of choices.sort((a, b) => a.costM - b.costM)) {
-    if (names.has(flat) || usedNames.has(name)) continue;
-    names.set(flat, name);
-    usedNames.add(name);
-  }
-  return names;
-};
-
-/** Open flats on the grass that is left over, away from those at the `settled` positions. */
-export const proposeFlats = (board, surveys, places, settled) => {
-  const flats = findGrassBeds(board, surveys, settled);
-  const landmarks = places.filter(({ shape }) =>
-    ['pass', 'bay', 'mouth', 'shore', 'key'].includes(shape),
-  );
-  const names = nameFlats(flats, landmarks, new Set(places.map(({ name }) => name)));
-  return [...names].map(([flat, name]) => ({
+/** Nameless flats on the grass that is left over, away from those at the `settled` positions. */
+export const proposeFlats = (board, surveys, settled) =>
+  findGrassBeds(board, isFlatIn(board.sea, surveys), settled).map((flat) => ({
     ...fromRecord(`grass:${flat.lat},${flat.lon}`),
     ...flat,
-    name,
+    name: UNNAMED,
     type: 'flat',
     shape: 'grass',
-    as_of: String(surveys.grassYearAt(flat) ?? 2024),
+    as_of: String(surveys.grassYearAt(flat) ?? SATELLITE_YEAR),
   }));
-};
 
 /** In each direction, the reach that takes in the most grass for the least bare bottom. */
 const bestReaches = (sea, place, ground, worthOf) => {
@@ -115,12 +94,19 @@ const bestReaches = (sea, place, ground, worthOf) => {
   });
 };
 
-/** The shape and reach that best fit the cells of a flat's ground that `isFlat`. */
-export const fitFlat = (sea, place, ground, isFlat) => {
-  const worthOf = (cell) => (isFlat(cell) ? 1 : BARE_WEIGHT);
+/** The `size` that best fits the grass in a flat's ground, and the `middle` of what it takes in. */
+export const fitFlat = (sea, surveys, place, ground) => {
+  const isFlat = isFlatIn(sea, surveys);
+  // A named bar may be bare sand, so shallow water counts for it too.
+  const isBar = (cell) =>
+    place.shape === 'shoal' && (surveys.depthFt(cell) ?? Infinity) <= SHOAL_FT;
+  const wanted = new Set(ground.filter((cell) => isFlat(cell) || isBar(cell)));
+  const worthOf = (cell) => (wanted.has(cell) ? 1 : BARE_WEIGHT);
   const [grass, shoal] = ['grass', 'shoal'].map((shape) => {
     const size = { shape, reach_m: bestReaches(sea, { ...place, shape }, ground, worthOf) };
-    return { size, worth: sum(ground.filter(isWithinReach(sea, { ...place, ...size })), worthOf) };
+    const cells = ground.filter(isWithinReach(sea, { ...place, ...size }));
+    return { size, cells, worth: sum(cells, worthOf) };
   });
-  return (SHOAL_HANDICAP * shoal.worth > grass.worth ? shoal : grass).size;
+  const best = SHOAL_HANDICAP * shoal.worth > grass.worth ? shoal : grass;
+  return { size: best.size, middle: middleOf([toPoint(place), ...best.cells.map(centreOf)]) };
 };

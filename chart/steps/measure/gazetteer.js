@@ -2,61 +2,78 @@ import { cutClosedWaters } from '../cut/closedWaters.js';
 import { createBoard } from '../cut/board.js';
 import { createCutter } from '../cut/outlines.js';
 import { unlessRefused } from '../gazetteer/refusal.js';
-import { byId } from '../gazetteer/tables.js';
+import { byId, isBlank } from '../gazetteer/tables.js';
 import { areaM2 } from '../water/shapes.js';
 import { findAccess, proposeBanks, readEntrances } from './access.js';
 import { createClosureFinder, measureCover } from './cover.js';
 import { createDraft } from './draft.js';
+import { UNNAMED, nameFlats } from './flatNames.js';
 import { FLAT_LENGTH_M, fitFlat, proposeFlats } from './flats.js';
+import { divideKeys } from './keys.js';
 import { readLaunches } from './launches.js';
 import { proposeNamedPlaces } from './names.js';
 import { mergeRows } from './records.js';
 import { proposeReefs, readReefs } from './reefs.js';
-import { sidesOf } from './sides.js';
 import { withSize } from './sizes.js';
 import { proposeBridges, proposeJetties, proposePiers, readStatuses } from './structures.js';
 import { loadSurveys } from './surveys.js';
 
 const DEEPEST_BARE_FLAT_FT = 8;
 const LEAST_GRASS_PCT = 10;
-const SHOAL_FT = 4;
-const SMALLEST_OPEN_FLAT_M2 = 60_000;
+const SMALLEST_M2 = {
+  grass: 100_000,
+  shoal: 100_000,
+  shore: 30_000,
+  bay: 12_000,
+  mouth: 8000,
+  bank: 8000,
+};
 
 // These are worded by people, so it is no news that they differ from the source.
-const REWORDED_COLUMNS = ['name', 'note', 'hours'];
+const REWORDED_COLUMNS = ['name', 'note', 'hours', 'operator'];
 
 const isOpenFlat = ({ shape }) => shape === 'grass' || shape === 'shoal';
 
 // The build cuts in the table's order, so the trial cuts here must be in that order too.
 const northToSouth = (rows) => rows.toSorted((a, b) => b.lat - a.lat || a.lon - b.lon);
 
-const whyNoFlat = (sea, surveys, place, cut) => {
-  if (isOpenFlat(place))
-    return areaM2(cut.shape) < SMALLEST_OPEN_FLAT_M2 && 'Too little grass or shoal water';
-  if (place.type !== 'flat') return false;
+const whyNoSpot = (sea, surveys, place, cut) => {
+  if (cut.shape && areaM2(cut.shape) < SMALLEST_M2[place.shape])
+    return 'Too little water of its own';
+  if (place.name === UNNAMED) return 'No landmark is near enough to name it';
+  if (place.shape !== 'bay') return false;
   const { depth_ft: depthFt, grass_pct: grassPct } = measureCover(sea, surveys, place, cut);
   return (
     depthFt > DEEPEST_BARE_FLAT_FT && grassPct < LEAST_GRASS_PCT && `${depthFt} ft deep, so no flat`
   );
 };
 
-const addFlats = (cutter, surveys, draft) => {
+const addFlats = ({ sea, surveys, draft }, cutter, labels) => {
   const settled = [
     ...draft.places.filter(isOpenFlat),
     ...draft.leftOut().filter(({ record }) => record.startsWith('grass:')),
   ];
-  draft.add(proposeFlats(cutter.board, surveys, draft.places, settled));
-  const isUnfitted = (place) => isOpenFlat(place) && place.reach_m.length === 0;
+  draft.add(proposeFlats(cutter.board, surveys, settled));
+  const unfitted = byId(
+    draft.places.filter((place) => isOpenFlat(place) && isBlank(place.reach_m)),
+  );
   const places = draft.places.map((place) =>
-    isUnfitted(place) ? { ...place, length_m: place.length_m ?? FLAT_LENGTH_M } : place,
+    unfitted.has(place.id)
+      ? { ...place, length_m: place.length_m ?? FLAT_LENGTH_M, reach_m: [0] }
+      : place,
   );
   const grounds = cutter.flatGrounds(places);
-  const isShoal = (cell) => surveys.isFlat(cell) || (surveys.depthFt(cell) ?? Infinity) <= SHOAL_FT;
-  draft.places = places.map((place) => {
-    if (!isUnfitted(place) || !grounds.has(place)) return place;
-    const isFlat = place.shape === 'shoal' ? isShoal : surveys.isFlat;
-    return { ...place, ...fitFlat(cutter.board.sea, place, grounds.get(place), isFlat) };
-  });
+  const fits = new Map(
+    [...grounds]
+      .filter(([place]) => unfitted.has(place.id))
+      .map(([place, ground]) => [place, fitFlat(sea, surveys, place, ground)]),
+  );
+  const names = nameFlats(sea, fits, [...places, ...labels]);
+  draft.places = places.map((place) => ({
+    ...place,
+    ...fits.get(place)?.size,
+    name: names.get(place) ?? place.name,
+  }));
 };
 
 /** Cuts the draft over and over, until no new place fails. */
@@ -67,7 +84,7 @@ const settle = (context, cut) => {
   cut(cutter, draft.places);
   const misfits = [...cutter.cuts].map(([place, outline]) => [
     place,
-    whyNoFlat(sea, surveys, place, outline),
+    whyNoSpot(sea, surveys, place, outline),
   ]);
   const rejected = [...cutter.refusals, ...misfits].filter(
     ([place, why]) => why && draft.reject(place, why),
@@ -79,7 +96,7 @@ const settle = (context, cut) => {
 export const proposePlaces = (sea, sources, reefs) => {
   const jetties = proposeJetties(sources);
   return [
-    ...proposeNamedPlaces(sources),
+    ...divideKeys(sea, proposeNamedPlaces(sources)),
     ...jetties,
     ...proposePiers(sources, jetties),
     ...proposeBridges(sea, sources),
@@ -98,15 +115,14 @@ export const measureGazetteer = (sea, sources, gazetteer, report) => {
   report('Reading the surveys and inventories');
   const surveys = loadSurveys(sources);
   const launches = update(gazetteer.launches, readLaunches(sources));
-  const reefs = update(gazetteer.reefs, readReefs(sources));
+  // A reef that is left out as a spot stays in the reef layer.
+  const reefs = mergeRows(gazetteer.reefs, readReefs(sources), noteDifference);
   const entrances = readEntrances(sea, sources, launches).filter(draft.isWanted);
   const closedOutlines = cutClosedWaters(sea, gazetteer.closedWaters);
   const context = { sea, surveys, draft, closedOutlines };
 
   report('Sizing named places');
-  const known = byId(gazetteer.places);
-  const proposals = proposePlaces(sea, sources, reefs).filter(draft.isWanted);
-  draft.add(proposals.flatMap((place) => (known.has(place.id) ? place : sidesOf(sea, place))));
+  draft.add(proposePlaces(sea, sources, reefs));
   draft.add(proposeBanks(sea, entrances, draft.places));
   const openSea = createBoard(sea);
   draft.places = draft.places.flatMap((place) =>
@@ -118,9 +134,9 @@ export const measureGazetteer = (sea, sources, gazetteer, report) => {
 
   report('Fitting open flats to the grass');
   addFlats(
+    context,
     settle(context, (cutter, places) => cutter.cutNamedWater(places)),
-    surveys,
-    draft,
+    gazetteer.labels,
   );
   draft.tellNamesApart();
 

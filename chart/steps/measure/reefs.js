@@ -1,10 +1,11 @@
-import { greatest, least, max, median, mode, rollups } from 'd3-array';
+import { greatest, least, max, median, mode, rollups, sum } from 'd3-array';
 import { distanceM } from '@grassline/rules/geometry';
 import { cellAt } from '../water/grid.js';
-import { middleOf, toPoint, toPosition } from '../water/shapes.js';
+import { toPoint } from '../water/shapes.js';
 import { fromRecord } from './records.js';
 
 const SAME_SITE_M = 700;
+const CORE_M = 450;
 const NEAR_SHORE_M = 5556;
 const LOW_ACCURACY = 1;
 
@@ -41,17 +42,21 @@ const materialsOf = (site) =>
     .join(', ');
 
 const toReef = (site) => {
-  const middle = toPosition(middleOf(site.map(toPoint)));
-  const { lat, lon } = least(site, (deployment) => distanceM(middle, deployment));
-  const oneEnd = greatest(site, (deployment) => distanceM(middle, deployment));
-  const otherEnd = greatest(site, (deployment) => distanceM(oneEnd, deployment));
+  const wellPlaced = site.filter(({ LocAccuracy }) => LocAccuracy > LOW_ACCURACY);
+  const trusted = wellPlaced.length > 0 ? wellPlaced : site;
+  const heart = least(trusted, (deployment) =>
+    sum(trusted, (other) => distanceM(deployment, other)),
+  );
+  const core = trusted.filter((deployment) => distanceM(heart, deployment) <= CORE_M);
+  const oneEnd = greatest(core, (deployment) => distanceM(heart, deployment));
+  const otherEnd = greatest(core, (deployment) => distanceM(oneEnd, deployment));
   const depthFt = median(site, ({ Depth }) => Depth || null);
   return {
     // Deployments are numbered as they are made, so new ones do not change a site's lowest.
     ...fromRecord(`fwc-reef-${site.map(({ DeployID }) => DeployID).sort()[0]}`),
     name: mode(site, siteName),
-    lat,
-    lon,
+    lat: heart.lat,
+    lon: heart.lon,
     depth_ft: depthFt && Math.round(depthFt),
     relief_ft: max(site, ({ Relief }) => Relief || null),
     materials: materialsOf(site),
@@ -59,7 +64,7 @@ const toReef = (site) => {
     last_deployed_year: max(site, ({ DDate }) => Math.floor(DDate / 10_000) || null),
     source_updated: new Date(max(site, (row) => row.last_edited_date)).toISOString().slice(0, 10),
     line: [...new Set([oneEnd, otherEnd])].map((end) => ({ lat: end.lat, lon: end.lon })),
-    isWellPlaced: site.some(({ LocAccuracy }) => LocAccuracy > LOW_ACCURACY),
+    isWellPlaced: wellPlaced.length > 0,
   };
 };
 

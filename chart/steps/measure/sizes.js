@@ -1,10 +1,9 @@
-import { least, max, min, range } from 'd3-array';
+import { greatest, least, max, min, range } from 'd3-array';
 import { snap } from '../cut/board.js';
-import { centreNear } from '../cut/enclosed.js';
 import { facesGulf } from '../cut/exposure.js';
 import { islandOf } from '../cut/strips.js';
 import { Refusal } from '../gazetteer/refusal.js';
-import { cellAt, centreOf } from '../water/grid.js';
+import { cellAt, cellGapM, centreOf, reachable } from '../water/grid.js';
 import { areaM2, middleOf, pointAlong, thinLine, toPosition } from '../water/shapes.js';
 
 export const STRIP_M = 130;
@@ -13,6 +12,8 @@ export const STRETCH_M = 2500;
 const WIDEST_PASS_M = 2000;
 const LONGEST_HALF_PASS_M = 900;
 const PASS_STEP_M = 50;
+const CLIMB_M = 80;
+const FARTHEST_MIDDLE_M = 450;
 const SHARPEST_BEND_DEG = 40;
 
 const clamp = (value, lowest, highest) => Math.min(highest, Math.max(lowest, value));
@@ -69,11 +70,21 @@ const sizePass = ({ sea }, place) => {
   };
 };
 
-const sizeBay = (board, place) => {
-  const cell = snap(place, 'water', (near, awayM) => awayM <= STRIP_M && board.sea.isWater(near));
-  return {
-    reach_m: [toTens(clamp(4 * board.sea.clearanceM(centreNear(board, cell)) + 400, 500, 2200))],
-  };
+/** Climbs to the widest water around a cell. An open cove only widens, so it has no such middle. */
+const middleOfBasin = (sea, start) => {
+  let cell = start;
+  while (cellGapM(start, cell) <= FARTHEST_MIDDLE_M) {
+    const wider = greatest(reachable(cell, CLIMB_M, sea.isWater), sea.clearanceM);
+    if (wider === cell) return cell;
+    cell = wider;
+  }
+  return greatest(reachable(start, CLIMB_M / 2, sea.isWater), sea.clearanceM);
+};
+
+const sizeBay = ({ sea }, place) => {
+  const middle = middleOfBasin(sea, snap(place, 'water', sea.isWater, STRIP_M));
+  const reachM = toTens(clamp(3.5 * sea.clearanceM(middle) + 400, 500, 2200));
+  return { ...toPosition(centreOf(middle)), reach_m: [reachM] };
 };
 
 const sizeKey = ({ sea }, place) => {

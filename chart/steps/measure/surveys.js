@@ -6,6 +6,7 @@ const FEET_PER_DECIMETRE = 0.328084;
 
 // Where each of the water district's surveys ends.
 const SURVEY_2024_SOUTH_LAT = 26.946;
+const SURVEY_2024_EAST_LON = -82.3;
 const SURVEY_2020_SOUTH_LAT = 26.696;
 const SURVEY_2020_EAST_LON = -82;
 
@@ -18,7 +19,7 @@ const MLLW_BELOW_DATUM_FT = { MLLW: 0, NAVD88: 1.5 };
 
 const DEPTH_GRIDS = ['tampa-bay', 'lemon-bay', 'pine-island-sound', 'estero-bay'];
 
-const BOTTOM = { shallows: 1, likelyGrass: 2, grass: 3 };
+const BOTTOM = { shallows: 1, likelyGrass: 2, grass2020: 3, grass2024: 4 };
 
 /** @returns {(box: number[]) => object[]} the features near a box, each with its `shape` */
 export const indexFeatures = (features) => {
@@ -30,9 +31,11 @@ export const indexFeatures = (features) => {
   return (box) => index.search(...box).map((i) => shaped[i]);
 };
 
-const grassYearAt = ({ lat, lon }) => {
-  if (lat >= SURVEY_2024_SOUTH_LAT) return 2024;
-  return lat >= SURVEY_2020_SOUTH_LAT && lon < SURVEY_2020_EAST_LON ? 2020 : null;
+const isMappedIn2024 = ({ lat, lon }) => lat >= SURVEY_2024_SOUTH_LAT && lon < SURVEY_2024_EAST_LON;
+
+const grassYearAt = (position) => {
+  if (isMappedIn2024(position)) return 2024;
+  return position.lat >= SURVEY_2020_SOUTH_LAT && position.lon < SURVEY_2020_EAST_LON ? 2020 : null;
 };
 
 const depthIn = (grid, { lat, lon }) => {
@@ -50,8 +53,8 @@ export const loadSurveys = (sources) => {
     sources.features(path).forEach(({ geometry }) => paint(bottom, toShape(geometry), value));
   paintFile('cover/tidal-flats-swfwmd-2024', BOTTOM.shallows);
   paintFile('cover/seagrass-satellite-2024-lee-collier', BOTTOM.likelyGrass);
-  paintFile('habitat/seagrass-swfwmd-2020-charlotte', BOTTOM.grass);
-  paintFile('habitat/seagrass-swfwmd-2024', BOTTOM.grass);
+  paintFile('habitat/seagrass-swfwmd-2020-charlotte', BOTTOM.grass2020);
+  paintFile('habitat/seagrass-swfwmd-2024', BOTTOM.grass2024);
 
   const grids = DEPTH_GRIDS.map((name) => sources.json(`depth/${name}-grid.json`));
   const districtOysters = indexFeatures(sources.features('habitat/oyster-swfwmd-2024'));
@@ -59,9 +62,12 @@ export const loadSurveys = (sources) => {
     sources.features('habitat/oyster-fwc-lemon-pineisland-estero'),
   );
 
-  const isGrass = (cell) => bottom[cell] === BOTTOM.grass;
-  const isLikelyGrass = (cell) =>
-    bottom[cell] === BOTTOM.likelyGrass && grassYearAt(toPosition(centreOf(cell))) === null;
+  // Where two maps overlap, only the better one counts.
+  const isMapped = (cell, value, year) =>
+    bottom[cell] === value && grassYearAt(toPosition(centreOf(cell))) === year;
+  const isGrass = (cell) =>
+    bottom[cell] === BOTTOM.grass2024 || isMapped(cell, BOTTOM.grass2020, 2020);
+  const isLikelyGrass = (cell) => isMapped(cell, BOTTOM.likelyGrass, null);
 
   return {
     grassYearAt,
@@ -69,7 +75,7 @@ export const loadSurveys = (sources) => {
     isLikelyGrass,
     isFlat: (cell) => isGrass(cell) || bottom[cell] === BOTTOM.shallows || isLikelyGrass(cell),
     mangrovesIn: indexFeatures(sources.features('cover/mangroves-swfwmd-2023')),
-    mapsMangrovesAt: ({ lat }) => lat >= SURVEY_2024_SOUTH_LAT,
+    mapsMangrovesAt: isMappedIn2024,
 
     /** Below mean lower low water, or null. */
     depthFt(cell) {
@@ -78,8 +84,8 @@ export const loadSurveys = (sources) => {
     },
 
     /** The survey that covers a place and its beds near a shape, or null. */
-    oysterSurveyAt({ lat }, shape) {
-      if (lat >= SURVEY_2024_SOUTH_LAT) return { year: 2024, beds: districtOysters(boxOf(shape)) };
+    oysterSurveyAt(place, shape) {
+      if (isMappedIn2024(place)) return { year: 2024, beds: districtOysters(boxOf(shape)) };
       const beds = preserveOysters(boxOf(shape));
       const evidence =
         beds.length > 0 ? beds : preserveOysters(boxOf(shape, OYSTER_SURVEY_REACH_M));

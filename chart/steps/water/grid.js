@@ -93,6 +93,15 @@ export const nearestCell = (from, withinM, suits) => {
   return undefined;
 };
 
+// Shared by every spread, which leaves `state` clear. Only the pages that it touches take memory.
+const [CLAIMED, SETTLED] = [1, 2];
+const claims = {
+  state: new Uint8Array(CELL_COUNT),
+  seedIndex: new Uint32Array(CELL_COUNT),
+  pathM: new Float32Array(CELL_COUNT),
+  awayM: new Uint16Array(CELL_COUNT),
+};
+
 /**
  * Spreads from every seed at once, around whatever cannot be entered, and gives each cell to the
  * seed that reaches it first.
@@ -103,28 +112,33 @@ export const nearestCell = (from, withinM, suits) => {
  */
 export const spread = (seeds, mayEnter) => {
   const cellsByOwner = new Map(seeds.map(({ owner }) => [owner, []]));
-  const best = new Map();
   const queue = new FlatQueue();
-  const offer = (cell, seed, pathM) => {
+  const offer = (cell, seedIndex, pathM) => {
+    const seed = seeds[seedIndex];
     const awayM = Math.max(cellGapM(seed.cell, cell), pathM / STEP_EXCESS);
-    if (awayM > seed.limitM || awayM >= best.get(cell)?.awayM) return;
-    const claim = { cell, seed, pathM, awayM };
-    best.set(cell, claim);
-    queue.push(claim, awayM);
+    const isBeaten = claims.state[cell] === CLAIMED && awayM >= claims.awayM[cell];
+    if (awayM > seed.limitM || isBeaten) return;
+    claims.state[cell] = CLAIMED;
+    claims.seedIndex[cell] = seedIndex;
+    claims.pathM[cell] = pathM;
+    claims.awayM[cell] = awayM;
+    queue.push(cell, awayM);
   };
 
-  seeds.forEach((seed) => offer(seed.cell, seed, 0));
+  seeds.forEach(({ cell }, seedIndex) => offer(cell, seedIndex, 0));
   while (queue.length > 0) {
-    const claim = queue.pop();
-    const { cell, seed, pathM } = claim;
-    if (best.get(cell) !== claim) continue;
-    claim.awayM = 0;
-    cellsByOwner.get(seed.owner).push(cell);
+    const cell = queue.pop();
+    if (claims.state[cell] === SETTLED) continue;
+    claims.state[cell] = SETTLED;
+    const { owner } = seeds[claims.seedIndex[cell]];
+    cellsByOwner.get(owner).push(cell);
     for (let i = 0; i < NEIGHBOURS.length; i++) {
       const next = cell + NEIGHBOURS[i];
-      if (mayEnter(next, seed.owner)) offer(next, seed, pathM + CELL_M * (i < 4 ? 1 : Math.SQRT2));
+      if (claims.state[next] === SETTLED || !mayEnter(next, owner)) continue;
+      offer(next, claims.seedIndex[cell], claims.pathM[cell] + CELL_M * (i < 4 ? 1 : Math.SQRT2));
     }
   }
+  for (const cells of cellsByOwner.values()) for (const cell of cells) claims.state[cell] = 0;
   return cellsByOwner;
 };
 

@@ -57,7 +57,8 @@ const joinedToGulf = (nodes) => {
 };
 
 /**
- * Distances by water to `places`, each with `lat` and `lon`.
+ * Distances by water to `places`, each with `lat` and `lon`. One with an `outlet` joins the water
+ * there, and not at the water nearest to it.
  *
  * @returns {(from: object, limitM: number) => Iterable<{ place: object, distanceM: number }>}
  *   the places that a point reaches, nearest first
@@ -68,11 +69,10 @@ export const createRoutes = (sea, places) => {
   const nodeNear = (point, withinM) =>
     nodeOf[nearestCell(cellAt(point), withinM, (cell) => tidal.has(nodeOf[cell]))];
 
-  // A place is a dead end off the water nearest to it.
+  // A place is a dead end that hangs off the water.
   for (const place of places) {
-    const point = toPoint(place);
-    nodes[nodeNear(point, PLACE_SNAP_M)]?.links.push(nodes.length);
-    nodes.push({ point, links: [], place });
+    nodes[nodeNear(toPoint(place.outlet ?? place), PLACE_SNAP_M)]?.links.push(nodes.length);
+    nodes.push({ point: toPoint(place), links: [], place });
   }
   const bestM = new Float64Array(nodes.length);
 

@@ -10,7 +10,7 @@ import {
   nearestCell,
   paint,
 } from './grid.js';
-import { boxOf, contains, cropTo, pointAlong, toShape } from './shapes.js';
+import { areaM2, boxOf, cropTo, pointAlong, toShape } from './shapes.js';
 
 const LAND_FILE = new URL('../../sources/land.geojson', import.meta.url);
 
@@ -22,6 +22,7 @@ const OPEN_GULF = 65_535;
 const OPEN_GULF_UNITS = 7500;
 const BLOCK_CELLS = 50;
 const BORDER_CELLS = 2;
+const ISLET_M2 = 25_000;
 
 // Water too narrow for a circle of this radius is a canal or a creek.
 const CANAL_CLEARANCE_M = 55;
@@ -47,8 +48,11 @@ export const indexBoxes = (boxes) => {
   return index;
 };
 
-export const readIslands = () =>
-  JSON.parse(readFileSync(LAND_FILE, 'utf8')).features.map(({ geometry }) => toShape(geometry));
+/** Largest first. */
+const readIslands = () =>
+  JSON.parse(readFileSync(LAND_FILE, 'utf8'))
+    .features.map(({ geometry }) => toShape(geometry))
+    .sort((a, b) => areaM2(b) - areaM2(a));
 
 /** The runs of cells that lie near any coast, in order. The rest of the grid is never looked at. */
 const coastalRuns = (islands) => {
@@ -98,6 +102,12 @@ export const loadSea = () => {
       .sort((a, b) => a - b)
       .map((i) => islands[i]);
   const clearance = measureClearance(islands);
+  const islets = new Set(islands.filter((island) => areaM2(island) < ISLET_M2));
+  // The mainland is the first, so it needs no painting.
+  const islandOfCell = new Uint16Array(CELL_COUNT);
+  islands.forEach((island, i) => i > 0 && paint(islandOfCell, island, i));
+
+  const isLand = (cell) => clearance[cell] === LAND;
   const isWater = (cell) => clearance[cell] > LAND && clearance[cell] < OPEN_GULF;
   const coversFrom = (cell, awayM) =>
     clearance[cell] >= CANAL_CLEARANCE_M && awayM < clearance[cell] + CELL_M / 2;
@@ -105,7 +115,7 @@ export const loadSea = () => {
   return {
     /** Inshore water: neither land nor the open Gulf. */
     isWater,
-    isLand: (cell) => clearance[cell] === LAND,
+    isLand,
     /** Water that touches land. */
     isShore: (cell) => clearance[cell] > LAND && clearance[cell] < 1.5 * CELL_M,
     /** Water that is no canal or creek. */
@@ -113,7 +123,9 @@ export const loadSea = () => {
       isWater(cell) && nearestCell(cell, CANAL_CLEARANCE_M + CELL_M / 2, coversFrom) !== undefined,
     clearanceM: (cell) => clearance[cell],
     landIn: (box) => cropTo(islandsIn(box).flat(), box),
-    islandAt: (point) => islandsIn(boxOf([[point]])).find((island) => contains(island, point)),
+    /** The nearest land, as one of the coast's shapes. */
+    islandNear: (cell, withinM) => islands[islandOfCell[nearestCell(cell, withinM, isLand)]],
+    isIslet: (island) => islets.has(island),
 
     /** How far it is to land on a heading: `limitM` at most, and Infinity into the open Gulf. */
     sightM(from, headingDeg, limitM) {

@@ -19,23 +19,14 @@ const LONGEST_TWO_SIDED_M = 2.6 * STRETCH_M;
 const LONGEST_FOUR_SIDED_M = 5 * STRETCH_M;
 const SHORTEST_SIDE_M = 700;
 
-/**
- * A key too large for one spot becomes its two or four sides. Larger islands need a local name for
- * each stretch, which only a person can give.
- */
-export const sidesOf = (sea, place) => {
-  const island = place.shape === 'key' && islandOf(sea, place);
-  const [hull] = island ? hullOf(island[0]) : [];
-  const girthM = hull ? perimeterM(hull) : 0;
-  if (girthM <= LONGEST_WHOLE_KEY_M || girthM > LONGEST_FOUR_SIDED_M) return [place];
-
+const sidesOf = (sea, place, island, hull) => {
   const shore = cellsIn(grow(island, 1.5 * CELL_M)).filter(
     (cell) => sea.isShore(cell) && sea.isWide(cell),
   );
   const middle = middleOf(cellsIn([hull]).map(centreOf));
   const tip = greatest(hull, (corner) => gapM(middle, corner));
   const firstDeg = 45 * Math.round((bearingDeg(middle, tip) + 90) / 45);
-  const sideDeg = girthM <= LONGEST_TWO_SIDED_M ? 180 : 90;
+  const sideDeg = perimeterM(hull) <= LONGEST_TWO_SIDED_M ? 180 : 90;
   const sideOf = (point) =>
     compassWord(
       (firstDeg + 720 + sideDeg * Math.round((bearingDeg(middle, point) - firstDeg) / sideDeg)) %
@@ -56,4 +47,21 @@ export const sidesOf = (sea, place) => {
         reach_m: [STRIP_M],
       };
     });
+};
+
+/**
+ * A key too large for one spot becomes its two or four sides. One that the coast fuses to other
+ * named land keeps only the shore at its own position. So does a long barrier island, whose other
+ * stretches need local names that only a person can give.
+ */
+export const divideKeys = (sea, places) => {
+  const islands = places.map((place) => place.shape === 'key' && islandOf(sea, place));
+  return places.flatMap((place, i) => {
+    const island = islands[i];
+    if (!island) return place;
+    const [hull] = hullOf(island[0]);
+    const isFused = islands.indexOf(island) !== islands.lastIndexOf(island);
+    if (isFused || perimeterM(hull) > LONGEST_FOUR_SIDED_M) return { ...place, shape: 'shore' };
+    return perimeterM(hull) <= LONGEST_WHOLE_KEY_M ? place : sidesOf(sea, place, island, hull);
+  });
 };
