@@ -13,6 +13,7 @@ import SpeciesCard from '../../components/today/SpeciesCard.jsx';
 import { launchById } from '../../services/launches.js';
 import { selectNowMs } from '../../store/lifecycle.js';
 import { selectAccess } from '../../store/preferences.js';
+import SpotCatches from '../log/spot-catches.jsx';
 
 /**
  * The cards of a spot's screen that don't change with the hour.
@@ -43,6 +44,7 @@ const SpotGuide = ({ spot, date, window }) => {
         month={month}
         story={biting.length === 0 && 'This is a slow month for the fish that use this spot.'}
       />
+      <SpotCatches spotId={spot.id} />
       <TideCard
         station={station}
         date={date}
