@@ -1,4 +1,4 @@
-import { regionAt } from '../gazetteer/regions.js';
+import { regionAt } from '@grassline/rules/regions';
 import {
   alongside,
   areaM2,

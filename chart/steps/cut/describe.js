@@ -1,7 +1,7 @@
 import { METERS_PER_MILE } from '@grassline/rules/geometry';
 import stations from '../../sources/stations.json' with { type: 'json' };
+import { regionAt } from '@grassline/rules/regions';
 import { Refusal } from '../gazetteer/refusal.js';
-import { regionAt } from '../gazetteer/regions.js';
 import { byId } from '../gazetteer/tables.js';
 import { createRoutes } from '../water/routes.js';
 import { toPosition } from '../water/shapes.js';

@@ -1,6 +1,5 @@
-import { REGION_CODES } from '@grassline/rules/regions';
+import { REGION_CODES, regionAt } from '@grassline/rules/regions';
 import { Refusal, unlessRefused } from '../gazetteer/refusal.js';
-import { regionAt } from '../gazetteer/regions.js';
 import { byId } from '../gazetteer/tables.js';
 import { closedWaterFeature, cutClosedWaters } from './closedWaters.js';
 import { createDescriber } from './describe.js';

@@ -2,6 +2,7 @@ import { median } from 'd3-array';
 import { roundTo } from '@grassline/rules/wording';
 import { cellsIn } from '../water/grid.js';
 import {
+  M2_PER_ACRE,
   areaM2,
   around,
   boxOf,
@@ -12,7 +13,6 @@ import {
   toShape,
 } from '../water/shapes.js';
 
-const M2_PER_ACRE = 4046.86;
 const CAST_M = 80;
 const BANK_M = 50;
 const LEAST_MANGROVES_M2 = 2000;

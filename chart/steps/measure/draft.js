@@ -1,5 +1,5 @@
 import { nearestTo } from '@grassline/rules/geometry';
-import { regionAt } from '../gazetteer/regions.js';
+import { regionAt } from '@grassline/rules/regions';
 import { byId } from '../gazetteer/tables.js';
 import { mergeRows } from './records.js';
 

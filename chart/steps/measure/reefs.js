@@ -41,6 +41,10 @@ const materialsOf = (site) =>
     .map(([material], i) => (i === 0 ? material : material.toLowerCase()))
     .join(', ');
 
+// Dates are yyyymmdd, but 0 is unknown and 19919999 is any time before 1991.
+const yearDeployed = ({ DDate }) =>
+  DDate && DDate !== 19_919_999 ? Math.floor(DDate / 10_000) : null;
+
 const toReef = (site) => {
   const wellPlaced = site.filter(({ LocAccuracy }) => LocAccuracy > LOW_ACCURACY);
   const trusted = wellPlaced.length > 0 ? wellPlaced : site;
@@ -61,15 +65,17 @@ const toReef = (site) => {
     relief_ft: max(site, ({ Relief }) => Relief || null),
     materials: materialsOf(site),
     deployments: site.length,
-    last_deployed_year: max(site, ({ DDate }) => Math.floor(DDate / 10_000) || null),
+    last_deployed_year: max(site, yearDeployed),
     source_updated: new Date(max(site, (row) => row.last_edited_date)).toISOString().slice(0, 10),
     line: [...new Set([oneEnd, otherEnd])].map((end) => ({ lat: end.lat, lon: end.lon })),
     isWellPlaced: wellPlaced.length > 0,
   };
 };
 
-export const readReefs = (sources) =>
-  sitesOf(sources.points('habitat/artificial-reefs')).map(toReef);
+/** @param {object[]} deployments - the inventory's fields, with `lat` and `lon` */
+export const reefSitesOf = (deployments) => sitesOf(deployments).map(toReef);
+
+export const readReefs = (sources) => reefSitesOf(sources.points('habitat/artificial-reefs'));
 
 /** Reefs within three nautical miles of land, unless the state doubts where they are. */
 export const proposeReefs = (sea, reefs) =>

@@ -49,7 +49,7 @@ export const indexBoxes = (boxes) => {
 };
 
 /** Largest first. */
-const readIslands = () =>
+export const readIslands = () =>
   JSON.parse(readFileSync(LAND_FILE, 'utf8'))
     .features.map(({ geometry }) => toShape(geometry))
     .sort((a, b) => areaM2(b) - areaM2(a));

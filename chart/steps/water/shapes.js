@@ -8,6 +8,8 @@ import { polygonHull } from 'd3-polygon';
  */
 export const UNITS_PER_DEGREE = 1e5;
 
+export const M2_PER_ACRE = 4046.86;
+
 // At 27° N. Over this coast the east-west figure is off by 1.3% at most.
 const UNIT_X_M = 0.9925;
 const UNIT_Y_M = 1.108;
