@@ -6,7 +6,7 @@ import { dateField, oneOf, regionField } from './forecastInput.js';
 
 const CACHED_REPLY_BYTES = 16 * 2 ** 20;
 
-const spotsInput = z.object({ region: regionField.optional() });
+const spotsInput = z.object({ region: regionField });
 const habitatInput = z.object({ kind: oneOf(['seagrass', 'oyster', 'artificial_reef']) });
 const tidesInput = z.object({ date: dateField.optional() });
 

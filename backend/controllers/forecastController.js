@@ -25,8 +25,8 @@ export const forecastController = ({ services: { advisories, forecast, logbook }
   const packedReply = createReplyCache({ maxBytes: CACHED_REPLY_BYTES });
 
   // The key holds the input as it came. Only valid input is ever cached, so a hit needs no check.
-  const serve = (product) => async (req, res) => {
-    const { region, date } = { ...req.query, ...req.params };
+  const serve = (product, inputPart) => async (req, res) => {
+    const { region, date } = req[inputPart];
     const { user, hasPro } = req.caller;
     const isMember = user !== null;
     const profile = isMember ? await logbook.profileOf(user) : GUEST_PROFILE;
@@ -42,9 +42,9 @@ export const forecastController = ({ services: { advisories, forecast, logbook }
   };
 
   return {
-    scores: serve('scores'),
-    report: serve('report'),
-    outlook: serve('outlook'),
+    scores: serve('scores', 'query'),
+    report: serve('report', 'params'),
+    outlook: serve('outlook', 'params'),
 
     advisories: async (req, res) => {
       const { region } = parseInput(regionInput, req.query);

@@ -29,7 +29,8 @@ const currentHour = (day, scoresBySpot, nowMs) => {
  * @param {{ nowMs: number, hasPro: boolean, homeSpotIds?: string[], bias?: object[] }} caller
  */
 export const scoresReply = (day, { nowMs, hasPro, homeSpotIds = [], bias = [] }) => {
-  const sheet = createScoreSheet(day, hasPro ? bias : []);
+  const applies = ({ spot_id: spotId }) => spotId === null || day.spot_ids.includes(spotId);
+  const sheet = createScoreSheet(day, hasPro ? bias.filter(applies) : []);
   const { basis, spots } = windowBasis(day, homeSpotIds);
   const { slot, score } = surveyDay(sheet, spots).bestWindow();
   const ownDays = day.spot_ids.map((_, spot) => surveyDay(sheet, [spot]));
@@ -51,5 +52,5 @@ export const scoresReply = (day, { nowMs, hasPro, homeSpotIds = [], bias = [] })
     },
     current: currentHour(day, scoresBySpot, nowMs),
   };
-  return hasPro ? { ...forEveryone, ...day, bias } : forEveryone;
+  return hasPro ? { ...forEveryone, ...day, bias: sheet.bias } : forEveryone;
 };

@@ -1,8 +1,10 @@
-import { HOUR_MS } from '@grassline/rules/time';
+import { DAY_MS, HOUR_MS } from '@grassline/rules/time';
 import { LRUCache } from 'lru-cache';
 import { Interval } from 'luxon';
 import { z } from 'zod';
 import { toBearing, toFahrenheit, toMph } from './units.js';
+
+const LONGEST_INTERVAL_MS = 30 * DAY_MS;
 
 const layerOf = (value) =>
   z.object({
@@ -67,7 +69,9 @@ const slotsByInterval = new LRUCache({
   max: 5000,
   memoMethod: (validTime) => {
     const { start, end } = Interval.fromISO(validTime, { zone: 'utc' });
-    if (!start) throw new Error(`${validTime} is not an interval`);
+    if (!start || end - start > LONGEST_INTERVAL_MS) {
+      throw new Error(`${validTime} is not a forecast's interval`);
+    }
     const [first, last] = [start, end].map((time) => Math.ceil(time.toMillis() / HOUR_MS - 0.5));
     return Array.from({ length: last - first }, (_, i) => (first + i) * HOUR_MS);
   },

@@ -28,11 +28,10 @@ export const createArchive = ({ database, models: { WeatherHour, WeatherRevision
   const revisions = new LRUCache({
     max: 1,
     ttl: REVISIONS_TTL_MS,
-    // Scores that are already computed outlast a restart of the database.
-    allowStaleOnFetchRejection: true,
     ignoreFetchAbort: true,
     fetchMethod: () => WeatherRevision.findAll({ raw: true }),
   });
+  // The cache's key, so that this process sees what it has saved at once.
   let ownSaves = 0;
 
   return {

@@ -18,10 +18,9 @@ const describeHeight = ({ atMs, heightFt, kind }) => ({
 
 /** What is on the chart. It is the same for everyone, and needs no database. */
 export const chartService = {
-  /** @param {string} [region] - every region by default */
   spots: (region) => ({
     type: 'FeatureCollection',
-    features: atlas.features.filter(({ properties }) => !region || properties.region === region),
+    features: atlas.features.filter(({ properties }) => properties.region === region),
   }),
 
   habitat: readHabitatLayer,

@@ -32,6 +32,13 @@ const CLAIM_SQL = `
 export const createFeedAnswers = ({ database, models: { FeedAnswer }, clock, log, providers }) => {
   const underWay = new Map();
 
+  const keptAnswer = (question) =>
+    FeedAnswer.findOne({
+      where: { question, is_pending: false, due_at: { [Op.gt]: new Date(clock.nowMs()) } },
+      attributes: ['value', 'failure'],
+      raw: true,
+    });
+
   const claim = (question, { isForced = false }) => {
     const nowMs = clock.nowMs();
     const bind = { question, isForced, now: new Date(nowMs), until: new Date(nowMs + CLAIM_MS) };
@@ -56,10 +63,10 @@ export const createFeedAnswers = ({ database, models: { FeedAnswer }, clock, log
     // With the address in the key, one feed's answers are never taken for another's.
     const question = `${providers.weather.address} ${asked.name}`;
     for (;;) {
+      const kept = asked.isForced ? null : await keptAnswer(question);
+      if (kept) return kept;
       const claimed = await claim(question, asked);
       if (claimed) return askFeed(question, asked, claimed.value);
-      const row = await FeedAnswer.findByPk(question, { raw: true });
-      if (!row.is_pending) return { value: row.value, failure: row.failure };
       await pause(RECHECK_MS);
     }
   };
