@@ -249,6 +249,14 @@ test('the profile is rebuilt after every change, and costs no query in between',
   await create('home_waters');
   expect([...weights, await fallingWeight()]).toEqual([0, 0, 6, 8, 10, 8]);
 
+  const scores = await api.get('/scores').query({ region: 'tampa_bay' });
+  expect(scores.body.bias).toContainEqual({
+    spot_id: null,
+    factor: 'tide_falling',
+    weight: 8,
+    catches: 4,
+  });
+
   const user = await readUser();
   const query = jest.spyOn(database, 'query');
   expect((await services.logbook.profileOf(user)).homeSpotIds).toEqual([flat.id]);

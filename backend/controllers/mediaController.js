@@ -32,7 +32,6 @@ export const mediaController = ({ services: { media } }) => ({
   download: async (req, res) => {
     const { size } = parseInput(sizeSchema, req.query);
     const jpeg = await media.readOwned(req.caller.user.id, req.params.key, size);
-    // The app keeps its own copy, which it can erase with the account. A browser's cache it cannot.
-    res.type('jpeg').set('Cache-Control', 'no-store').send(jpeg);
+    res.type('jpeg').send(jpeg);
   },
 });

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@grassline/rules/time';
 import { RECORD_KINDS } from '@grassline/rules/validation';
 import { Router } from 'express';
 import { logbookController } from '../controllers/logbookController.js';
-import { callerGuards } from '../middleware/caller.js';
+import { callerGuards, neverCache } from '../middleware/caller.js';
 import { limitRate } from '../middleware/rateLimits.js';
 
 export const logbookRoutes = (context) => {
@@ -25,7 +25,7 @@ export const logbookRoutes = (context) => {
   for (const kind of RECORD_KINDS) {
     // @route   GET /catches?since=, and the same for trips, boats, gear and home_waters
     // @access  Member
-    router.get(`/${kind}`, member, logbook.list(kind));
+    router.get(`/${kind}`, member, neverCache, logbook.list(kind));
 
     // @route   PUT /catches/:id, DELETE /catches/:id, and the same for the other kinds
     // @access  Member

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@grassline/rules/time';
 import { Router } from 'express';
 import { mediaController } from '../controllers/mediaController.js';
-import { callerGuards } from '../middleware/caller.js';
+import { callerGuards, neverCache } from '../middleware/caller.js';
 import { limitRate } from '../middleware/rateLimits.js';
 
 export const mediaRoutes = (context) => {
@@ -16,7 +16,7 @@ export const mediaRoutes = (context) => {
 
   // @route   GET /media/:key?size=
   // @access  The photo's owner
-  router.get('/media/:key', member, media.download);
+  router.get('/media/:key', member, neverCache, media.download);
 
   return router;
 };

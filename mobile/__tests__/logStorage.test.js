@@ -150,6 +150,29 @@ describe('storage', () => {
     ]);
   });
 
+  test('a database that drops its connections mid-sync loses nothing and doubles nothing', async () => {
+    const { database, log, models } = stack.context;
+    const phone = await newPhone();
+    await phone.log();
+    jest.spyOn(log, 'error').mockReturnValue(log);
+    jest.spyOn(console, 'warn').mockReturnValue();
+    models.LogChange.addHook('beforeBulkCreate', 'outage', () =>
+      database.query(`SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity
+      WHERE datname = current_database() AND state = 'idle in transaction'`),
+    );
+    await phone.syncWith();
+    models.LogChange.removeHook('beforeBulkCreate', 'outage');
+    jest.restoreAllMocks();
+    expect(phone.select(selectSyncState).status).toBe('failed');
+    expect([phone.select(selectUnsentCount), (await onServer(stack, member)).catches]).toEqual([
+      1,
+      [],
+    ]);
+
+    await phone.syncWith();
+    expect((await onServer(stack, member)).catches).toHaveLength(1);
+  });
+
   test('a Wi-Fi login page is not taken for an acknowledgement', async () => {
     const phone = await newPhone();
     await phone.log();

@@ -15,14 +15,7 @@ import {
   syncNow,
 } from '../store/logbook/index.js';
 import { logIn, logOut, selectUserId } from '../store/session/index.js';
-import {
-  LOSES_REPLIES,
-  OFFLINE,
-  ONLINE,
-  onServer,
-  startLogPhone,
-  startOfflinePhone,
-} from './support/logPhone.js';
+import { LOSES_REPLIES, OFFLINE, ONLINE, onServer, startOfflinePhone } from './support/logPhone.js';
 import { stateReached } from './support/phone.js';
 
 const [flat, otherFlat] = atlas.spots.filter(({ type }) => type === 'flat');
@@ -263,7 +256,7 @@ test('home waters follow the account, even when two phones add the same spot', a
 
 test('two tabs on one storage keep each other’s work, and an old reply revives nothing', async () => {
   const tab = await newPhone();
-  const other = await startLogPhone({ stack, member, device: tab.device, signal: OFFLINE });
+  const other = await newPhone({ device: tab.device });
   const fish = await tab.log();
   await other.log({ species: 'snook' });
   await tab.edit(fish, { notes: 'From one tab' });

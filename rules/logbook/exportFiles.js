@@ -9,9 +9,28 @@ const FORMULA_START = /^[=+\-@\t\r]/;
 const NOT_ALLOWED_IN_XML = /[^\t\n\r\u0020-\uD7FF\uE000-\uFFFD\u{10000}-\u{10FFFF}]/gu;
 
 const CSV_COLUMNS = [
-  ...['date_et', 'time_et', 'species', 'length_in', 'released', 'spot', 'lat', 'lon', 'gear'],
-  ...['notes', 'tide_ft', 'tide_phase', 'wind_mph', 'wind_dir_deg', 'air_f', 'moon_phase'],
-  ...['solunar', 'light', 'photo_file', 'caught_at', 'trip_id', 'id'],
+  'date_et',
+  'time_et',
+  'species',
+  'length_in',
+  'released',
+  'spot',
+  'lat',
+  'lon',
+  'gear',
+  'notes',
+  'tide_ft',
+  'tide_phase',
+  'wind_mph',
+  'wind_dir_deg',
+  'air_f',
+  'moon_phase',
+  'solunar',
+  'light',
+  'photo_file',
+  'caught_at',
+  'trip_id',
+  'id',
 ];
 
 /**

@@ -12,15 +12,15 @@ export const OFFLINE = async (request) => {
 };
 export const LOSES_REPLIES = (request) => sendForReal(request).then(() => OFFLINE(request));
 
-export const BY_ST_PETE_STATION = { lat: 27.7606, lon: -82.6269 };
-export const A_REDFISH = {
+const BY_ST_PETE_STATION = { lat: 27.7606, lon: -82.6269 };
+const A_REDFISH = {
   species: 'redfish',
   caught_at: '2027-01-09T12:00:00.000Z',
   ...BY_ST_PETE_STATION,
 };
 
 /** A phone whose `signal` and clock error `skewMs` a test may change, once its first sync is over. */
-export const startLogPhone = async ({ signal = ONLINE, skewMs = 0, ...options }) => {
+const startLogPhone = async ({ signal = ONLINE, skewMs = 0, ...options }) => {
   const { stack } = options;
   const phone = { signal, skewMs, requests: [] };
   const http = createHttpClient(stack.address);

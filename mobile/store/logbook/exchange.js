@@ -89,7 +89,10 @@ const altersProfile = (log, item) => {
 };
 
 const withNewBadges = (known, awarded) => {
-  const added = differenceBy(awarded, known, ({ code }) => code);
+  const added = differenceBy(awarded, known, ({ code }) => code).map((badge) => ({
+    ...badge,
+    celebrated: false,
+  }));
   return added.length > 0 ? [...known, ...added] : known;
 };
 

@@ -29,7 +29,10 @@ const openOrFetch = async (log, { photo_name: name, photo_key: key }, { size, si
   if (kept || !key) return kept;
 
   const bytes = await getPhoto(log.http, key, { size, signal });
-  await log.hold(() => photos.write(log.userId, file, bytes));
+  // A full disk leaves part of a file, which would pass for the photo from then on.
+  await log.hold(() =>
+    photos.write(log.userId, file, bytes).catch(() => photos.remove(log.userId, [file])),
+  );
   return photos.open(log.userId, file);
 };
 
