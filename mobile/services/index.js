@@ -1,4 +1,5 @@
-import { randomUUID } from 'expo-crypto';
+import { getRandomValues } from 'expo-crypto';
+import { v4 as uuid } from 'uuid';
 import { phoneStorage } from './device/phoneStorage.js';
 import { photoStore } from './device/photoStore.js';
 import { secrets } from './device/secrets.js';
@@ -11,6 +12,7 @@ export const createServices = ({ serverAddress, billing = null }) => ({
   secrets,
   photos: photoStore,
   billing,
-  newId: randomUUID,
+  // Browsers keep their own randomUUID for HTTPS, which a server on the local network lacks.
+  newId: () => uuid({ random: getRandomValues(new Uint8Array(16)) }),
   nowMs: () => Date.now(),
 });
