@@ -34,9 +34,6 @@ const FWC_WORDS = [
   [/^continuous( seagrass)?$/i, CONTINUOUS],
 ];
 
-// The reef inventory's date for anything sunk before 1991.
-const BEFORE_RECORDS = 19919999;
-
 const position = z.array(z.number()).min(2);
 const rings = z.array(z.array(position));
 const pointSchema = z.object({ type: z.literal('Point'), coordinates: position });
@@ -79,7 +76,7 @@ const toDeployment = ({ properties, geometry }, inventoryAtMs) => {
     Name: Name?.trim() || 'Unnamed',
     MatCat: MatCat ?? 'Other',
     Depth: Number(Depth),
-    DDate: Number(DDate) === BEFORE_RECORDS ? 0 : Number(DDate),
+    DDate: Number(DDate),
     last_edited_date: instantOf(editedAt) ?? inventoryAtMs,
   };
 };

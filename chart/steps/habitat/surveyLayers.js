@@ -1,11 +1,12 @@
 import { groups } from 'd3-array';
+import { regionAt } from '@grassline/rules/regions';
 import { roundTo } from '@grassline/rules/wording';
 import chartedReefs from '../../snapshot/reefs.json' with { type: 'json' };
-import { regionAt } from '../gazetteer/regions.js';
 import { byId } from '../gazetteer/tables.js';
-import { readReefs } from '../measure/reefs.js';
+import { reefSitesOf } from '../measure/reefs.js';
 import { indexBoxes } from '../water/sea.js';
 import {
+  M2_PER_ACRE,
   areaM2,
   boxOf,
   middleOf,
@@ -16,8 +17,6 @@ import {
 } from '../water/shapes.js';
 import { coverageOf, pointAt, surveyDate, toLayer, toReefLayer } from './collection.js';
 import { newestOf } from './surveys.js';
-
-const M2_PER_ACRE = 4046.86;
 
 // Small holes are dropped along with small beds, and the two nearly cancel in acreage.
 const GRASS_DETAIL = { toleranceM: 20, leastM2: 1600 };
@@ -104,7 +103,7 @@ const reefLayer = (deployments) => {
   const charted = byId(chartedReefs);
   return toReefLayer(
     origin,
-    readReefs({ points: () => deployments }).map((site) => ({
+    reefSitesOf(deployments).map((site) => ({
       ...site,
       name: charted.get(site.id)?.name ?? site.name,
     })),
