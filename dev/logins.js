@@ -3,12 +3,15 @@ import { createSessions } from '@grassline/backend/services/accounts/sessions.js
 import { describeUser, newUser } from '@grassline/backend/services/accounts/users.js';
 import { DAY_MS } from '@grassline/rules/time';
 import bcrypt from 'bcryptjs';
+import { seedSampleLog } from './sample-log.js';
 
 const PLANS = ['trial', 'free', 'pro'];
 const PASSWORD = 'tight-lines';
 // The least cost that bcrypt allows, since tests make members by the hundred.
 const PASSWORD_HASH = bcrypt.hashSync(PASSWORD, 4);
 const YEAR_MS = 365 * DAY_MS;
+
+const loginOf = (plan) => `${plan}@example.com`;
 
 const userOnPlan = ({ plan, email, region = 'tampa_bay' }, nowMs) => ({
   ...newUser({ email, region }, plan === 'trial' ? nowMs : nowMs - YEAR_MS),
@@ -36,13 +39,15 @@ export const createMember = async (
 };
 
 /** Puts one login on each plan, keeping whatever it has logged. Returns lines that list them. */
-export const seedLogins = async ({ context: { clock, models } }) => {
-  const users = PLANS.map((plan) =>
-    userOnPlan({ plan, email: `${plan}@example.com` }, clock.nowMs()),
-  );
+export const seedLogins = async (stack) => {
+  const { clock, models } = stack.context;
+  const users = PLANS.map((plan) => userOnPlan({ plan, email: loginOf(plan) }, clock.nowMs()));
   await models.User.bulkCreate(users, {
     conflictAttributes: ['email'],
     updateOnDuplicate: ['trial_ends_at', 'pro_expires_at', 'password_hash'],
   });
-  return [`Test logins: ${users.map(({ email }) => email).join(', ')} (password ${PASSWORD})`];
+  await seedSampleLog(stack, {
+    user: await models.User.findOne({ where: { email: loginOf('pro') } }),
+  });
+  return [`Test logins: ${PLANS.map(loginOf).join(', ')} (password ${PASSWORD})`];
 };

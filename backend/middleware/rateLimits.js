@@ -28,17 +28,18 @@ const sharedStore = (counters, prefix, windowMs) => ({
  * @param {string} options.name - routes that give the same name share a count
  * @param {(req: object) => string} [options.keyOf] - by default the member that a guard before it
  *   found, or else the network address
- * @param {boolean} [options.countsOnlyFailures]
+ * @param {number} [options.countedStatus] - requests answered otherwise count only while under way
  */
 export const limitRate = (
   { services },
-  { name, limit, windowMs, keyOf = memberOrNetwork, countsOnlyFailures = false },
+  { name, limit, windowMs, keyOf = memberOrNetwork, countedStatus },
 ) =>
   rateLimit({
     limit,
     windowMs,
     keyGenerator: keyOf,
-    skipSuccessfulRequests: countsOnlyFailures,
+    skipSuccessfulRequests: countedStatus !== undefined,
+    requestWasSuccessful: (req, res) => res.statusCode !== countedStatus,
     store: sharedStore(services.rateCounters, `${name}:`, windowMs),
     standardHeaders: true,
     legacyHeaders: false,

@@ -15,7 +15,7 @@ export const sessionRoutes = (context) => {
 
   // A marina or a carrier puts many people behind one address, so the strict limits are by email.
   const byNetwork = limit({ name: 'entry', limit: 2000 });
-  const guesses = limit({ name: 'login', limit: 10, keyOf: emailOf, countsOnlyFailures: true });
+  const guesses = limit({ name: 'login', limit: 10, keyOf: emailOf, countedStatus: 401 });
   const mailLimits = [
     limit({ name: 'mail', limit: 5, keyOf: emailOf }),
     limit({ name: 'mail-daily', limit: 30, keyOf: emailOf, windowMs: DAY_MS }),
