@@ -1,10 +1,11 @@
 import { z } from 'zod';
+import { NAMED_BY_ANGLER } from '../logbook/index.js';
 import { SPECIES_CODES } from '../species/index.js';
 
 /** How long the phone waits for an answer, the photo's upload included. */
 export const IDENTIFICATION_LIMIT_MS = 10_000;
 
-const SUGGESTION_COUNT = 3;
+export const SUGGESTION_COUNT = 3;
 const LEAST_CONFIDENT = 0.5;
 
 /** The reply of `POST /ai/species`, likeliest first. Only a stand-in sets `is_sample`. */
@@ -42,7 +43,7 @@ export const isConfident = ([likeliest]) => likeliest.confidence >= LEAST_CONFID
 export const confirmedSpecies = ({ species, confidence }, suggestions) =>
   isConfident(suggestions)
     ? { species, species_source: 'ai', ai_confidence: confidence }
-    : { species, species_source: 'user', ai_confidence: null };
+    : { species, ...NAMED_BY_ANGLER };
 
 /** `86%`. It never claims certainty, nor reads 50% beside "Not sure". */
 export const formatConfidence = (confidence) => {

@@ -1,4 +1,4 @@
-import { confirmedSpecies } from '@grassline/rules/identification';
+import { SUGGESTION_COUNT, confirmedSpecies } from '@grassline/rules/identification';
 import { ActivityIndicator, View } from 'react-native';
 import { RADIUS, SPACE } from '../../config/theme.js';
 import { themedStyles, useColors } from '../../hooks/useTheme.js';
@@ -7,7 +7,7 @@ import Tag from '../ui/Tag.jsx';
 import TapButton from '../ui/TapButton.jsx';
 import Tappable from '../ui/Tappable.jsx';
 import Type from '../ui/Type.jsx';
-import SuggestionRow from './SuggestionRow.jsx';
+import SuggestionRow, { SUGGESTION_HEIGHT_PT } from './SuggestionRow.jsx';
 
 const HEADS = {
   locked: {
@@ -15,18 +15,18 @@ const HEADS = {
     title: 'Photo ID is part of Pro',
     text: 'It suggests the species from your photo.',
   },
-  identifying: { title: 'Identifying your fish…', text: 'Carry on with the rest meanwhile.' },
+  identifying: { title: 'Identifying your fish…', text: 'You can keep filling in.' },
   suggested: {
     icon: 'sparkles-outline',
     title: 'Is it one of these?',
-    text: 'Tap the right one to confirm.',
+    text: 'Tap one to confirm.',
   },
   unsure: {
     icon: 'help-circle-outline',
     title: 'Not sure',
     text: 'Choose the species yourself. These came closest.',
   },
-  failed: { icon: 'alert-circle-outline', title: 'Couldn’t identify this fish' },
+  failed: { icon: 'alert-circle-outline', title: 'No suggestions' },
 };
 
 const Head = ({ icon, title, text, children }) => {
@@ -81,6 +81,9 @@ const SpeciesSuggestions = ({ identification, species, onConfirm, onUnlock }) =>
           <TapButton variant="plain" label="Retry" aria-label="Retry photo ID" onPress={retry} />
         )}
       </Head>
+      {/* These hold the rows' places, so that the form does not jump under a thumb. */}
+      {status === 'identifying' &&
+        Array.from({ length: SUGGESTION_COUNT }, (_, i) => <View key={i} style={styles.awaited} />)}
       {suggestions && (
         <View role="radiogroup" aria-label="Suggested species" style={styles.rows}>
           {suggestions.map((suggestion) => (
@@ -94,7 +97,7 @@ const SpeciesSuggestions = ({ identification, species, onConfirm, onUnlock }) =>
           ))}
         </View>
       )}
-      {status === 'suggested' && (
+      {status !== 'failed' && (
         <Type variant="caption" tone="muted">
           Photo ID can be wrong. Be sure of a fish before you keep it.
         </Type>
@@ -114,6 +117,12 @@ const useStyles = themedStyles((colors) => ({
   spinner: { width: 24 },
   words: { flex: 1 },
   rows: { gap: SPACE.sm },
+  awaited: {
+    height: SUGGESTION_HEIGHT_PT,
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.surface,
+    opacity: 0.6,
+  },
 }));
 
 export default SpeciesSuggestions;

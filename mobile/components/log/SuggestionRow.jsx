@@ -3,10 +3,14 @@ import { speciesName } from '@grassline/rules/species';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../config/theme.js';
 import { themedStyles } from '../../hooks/useTheme.js';
-import FishArt from '../art/FishArt.jsx';
 import Icon from '../ui/Icon.jsx';
 import Tappable from '../ui/Tappable.jsx';
 import Type from '../ui/Type.jsx';
+import FillBar from './FillBar.jsx';
+import FishPlate from './FishPlate.jsx';
+
+export const SUGGESTION_HEIGHT_PT = 62;
+const SHORTEST_BAR = 0.04;
 
 /**
  * One species that a photo may show, and how sure the model is of it.
@@ -22,20 +26,14 @@ const SuggestionRow = ({ species, confidence, isChosen, onPress }) => {
       onPress={onPress}
       style={[styles.row, isChosen && styles.chosen]}
     >
-      <View style={styles.picture}>
-        <FishArt species={species} widthPt={64} />
-      </View>
-      <View style={styles.middle}>
-        <View style={styles.words}>
-          <Type variant="strong" style={styles.name}>
-            {speciesName(species)}
-          </Type>
-          <Type variant="label" tone="muted">
+      <FishPlate species={species} widthPt={56} />
+      <View style={styles.grows}>
+        <Type variant="strong">{speciesName(species)}</Type>
+        <View style={styles.measure}>
+          <FillBar share={Math.max(SHORTEST_BAR, confidence)} style={styles.grows} />
+          <Type variant="label" tone="muted" style={styles.percent}>
             {formatConfidence(confidence)}
           </Type>
-        </View>
-        <View style={styles.track}>
-          <View style={[styles.fill, { width: `${Math.round(confidence * 100)}%` }]} />
         </View>
       </View>
       <Icon
@@ -52,6 +50,7 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.sm,
+    minHeight: SUGGESTION_HEIGHT_PT,
     padding: SPACE.sm,
     borderWidth: 2,
     borderColor: colors.surface,
@@ -59,12 +58,9 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   chosen: { borderColor: colors.link },
-  picture: { padding: SPACE.xs, borderRadius: RADIUS.control, backgroundColor: colors.shallows },
-  middle: { flex: 1, gap: SPACE.xs },
-  words: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
-  name: { flex: 1 },
-  track: { height: 6, borderRadius: 3, backgroundColor: colors.chip },
-  fill: { height: 6, minWidth: 6, borderRadius: 3, backgroundColor: colors.plotLine },
+  grows: { flex: 1 },
+  measure: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
+  percent: { minWidth: 30, textAlign: 'right' },
 }));
 
 export default SuggestionRow;
