@@ -53,3 +53,11 @@ export const cutOffApi = async (page) => {
   await page.route('**', refuse);
   return () => page.unroute('**', refuse);
 };
+
+/** The first page of a member's records of one kind, as the API gives them. */
+export const recordsOnServer = async (stack, { token }, kind) => {
+  const reply = await fetch(`${stack.address}/${kind}`, {
+    headers: { authorization: `Bearer ${token}` },
+  });
+  return (await reply.json()).items.filter((record) => !record.deleted);
+};

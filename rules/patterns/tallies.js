@@ -27,10 +27,16 @@ export const tallyOf = (catches, field) =>
 
 export const sampleSizeOf = (tally) => sumBy(tally, ({ count }) => count);
 
-/** The entry with the most catches, or null on a tie or when there are too few to tell. */
-export const leaderOf = (tally) => {
-  const [first, second] = [...tally].sort((a, b) => b.count - a.count);
-  return sampleSizeOf(tally) >= LEAST_SAMPLE && first.count !== second?.count ? first : null;
+/**
+ * The entry with the most catches, or the top two when chance could explain the gap between them
+ * (it is within one standard error). None while there are too few catches to tell.
+ * @returns {Tally}
+ */
+export const leadersOf = (tally) => {
+  if (sampleSizeOf(tally) < LEAST_SAMPLE) return [];
+  const [first, second = { count: 0 }] = [...tally].sort((a, b) => b.count - a.count);
+  const isClear = first.count - second.count > Math.sqrt(first.count + second.count);
+  return isClear ? [first] : [first, second];
 };
 
 /** The longest catch of each species, longest first. Of two as long, the earlier holds the record. */

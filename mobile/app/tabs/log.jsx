@@ -14,7 +14,7 @@ import UnreadLog from '../log/unread-log.jsx';
 const SECTIONS = [
   { key: 'catches', label: 'Catches', Section: CatchesSection },
   { key: 'trips', label: 'Trips', Section: TripsSection },
-  { key: 'gear', label: 'Gear & boats', Section: TackleSection },
+  { key: 'gear', label: 'Gear', Section: TackleSection },
   { key: 'badges', label: 'Badges', Section: BadgesSection },
   { key: 'patterns', label: 'Patterns', Section: PatternsSection },
 ];
