@@ -10,8 +10,8 @@ import { use } from 'react';
 import CrashGuard from '../components/ui/CrashGuard.jsx';
 import { PALETTES } from '../config/theme.js';
 import { SchemeContext } from '../hooks/useTheme.js';
-import Farewell from './account/farewell.jsx';
 import { ACCOUNT_SCREENS } from './account/screens.js';
+import SessionUsher from './account/session-usher.jsx';
 import BadgeCelebration from './log/badge-celebration.jsx';
 import { LOG_SCREENS } from './log/screens.js';
 import { PLACE_SCREENS } from './places/screens.js';
@@ -70,7 +70,7 @@ const Navigation = ({ wantsAccount }) => {
         ))}
       </Stack.Navigator>
       <BadgeCelebration />
-      <Farewell />
+      <SessionUsher />
     </NavigationContainer>
   );
 };

@@ -13,7 +13,6 @@ import Type from '../../components/ui/Type.jsx';
 import { useAttempt } from '../../hooks/useAttempt.js';
 import { requestMail, spendMailCode } from '../../store/session/entering.js';
 import { selectEntry } from '../../store/session/slice.js';
-import { leaveEntry } from './leave-screens.js';
 
 const whatWasSent = ({ email, purpose }) => {
   if (!email) return 'Open the link that we sent, or enter your address and the code.';
@@ -33,9 +32,7 @@ const MailCode = ({ navigation }) => {
     defaultValues: { email: entry.email, code: '' },
   });
 
-  const submit = handleSubmit((input) =>
-    attempt('code', async () => leaveEntry(navigation, await dispatch(spendMailCode(input)))),
-  );
+  const submit = handleSubmit((input) => attempt('code', () => dispatch(spendMailCode(input))));
   const resend = () =>
     attempt('resend', async () => {
       await dispatch(requestMail(entry));

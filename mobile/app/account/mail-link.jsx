@@ -8,7 +8,6 @@ import TapButton from '../../components/ui/TapButton.jsx';
 import { useAttempt } from '../../hooks/useAttempt.js';
 import { spendMailLink } from '../../store/session/entering.js';
 import { selectUser } from '../../store/session/index.js';
-import { leaveEntry } from './leave-screens.js';
 
 const IS_BROWSER = Platform.OS === 'web';
 
@@ -23,11 +22,8 @@ const MailLink = ({ navigation, route: { params } }) => {
   const isDead = isCutShort || error?.response?.status === 400;
 
   const spend = useCallback(
-    () =>
-      attempt('link', async () =>
-        leaveEntry(navigation, await dispatch(spendMailLink({ token: tokenOf(params) }))),
-      ),
-    [attempt, dispatch, navigation, params],
+    () => attempt('link', () => dispatch(spendMailLink({ token: tokenOf(params) }))),
+    [attempt, dispatch, params],
   );
 
   // Some mail scanners run a page's scripts, so a browser waits for a tap.
@@ -60,7 +56,7 @@ const MailLink = ({ navigation, route: { params } }) => {
         <TapButton label="Get a new link" onPress={() => navigation.popTo('LogIn')} />
       )}
       {earlierUser && (
-        <TapButton variant="tinted" label="Stay as I am" onPress={() => leaveEntry(navigation)} />
+        <TapButton variant="tinted" label="Stay as I am" onPress={() => navigation.goBack()} />
       )}
     </FormPage>
   );

@@ -65,7 +65,13 @@ const NewPassword = ({ navigation, route, user }) => {
       }
     >
       {/* Tells a password manager whose password this is. */}
-      <EmailField control={control} readOnly onSubmitEditing={focusNew} />
+      <EmailField
+        control={control}
+        label="Account"
+        icon="person-outline"
+        readOnly
+        onSubmitEditing={focusNew}
+      />
       {needsCurrent && (
         <PasswordField
           control={control}

@@ -16,7 +16,7 @@ const pitchFor = (plan, trialDaysLeft) =>
   ({
     guest: `Free for ${TRIAL_DAYS} days with a new account`,
     trial: `Your trial has ${countOf(trialDaysLeft, 'day')} left`,
-  })[plan] ?? 'Know when to be where';
+  })[plan] ?? 'Be in the right place when they feed';
 
 /** Opens from every lock. `route.params.feature` names the one that was tapped. */
 const Paywall = ({ navigation, route }) => {

@@ -7,7 +7,6 @@ import { useStore } from 'react-redux';
 import { useAttempt } from '../../hooks/useAttempt.js';
 import { requestMail } from '../../store/session/entering.js';
 import { entryChanged, selectEntry, selectUserId } from '../../store/session/slice.js';
-import { leaveEntry } from './leave-screens.js';
 
 /**
  * What Create account and Sign in share: an email and a password, or a mail in the password's place.
@@ -28,7 +27,7 @@ export const useEntryForm = ({ schema, enter, unasked }) => {
 
   // A member gets here only by the screen's address.
   useEffect(() => {
-    if (selectUserId(getState())) leaveEntry(navigation);
+    if (selectUserId(getState())) navigation.goBack();
   }, [getState, navigation]);
 
   return {
@@ -36,9 +35,7 @@ export const useEntryForm = ({ schema, enter, unasked }) => {
     busyWith,
     error,
     focusPassword: () => setFocus('password'),
-    submit: handleSubmit((input) =>
-      attempt('password', async () => leaveEntry(navigation, await dispatch(enter(input)))),
-    ),
+    submit: handleSubmit((input) => attempt('password', () => dispatch(enter(input)))),
     sendMail: (purpose) =>
       attempt(purpose, async () => {
         clearErrors('password');

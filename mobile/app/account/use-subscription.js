@@ -1,7 +1,8 @@
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { useAttempt } from '../../hooks/useAttempt.js';
 import { describeFailure, isUnreachable } from '../../services/http/client.js';
+import { selectPlan } from '../../store/session/index.js';
 import {
   canSubscribe,
   manageSubscription,
@@ -34,19 +35,23 @@ const noticeOf = (error) => ({
 
 /** `run(errand)` visits the store, and `notice` then holds the props of a Notice about it. */
 export const useSubscription = () => {
-  const dispatch = useDispatch();
+  const { dispatch, getState } = useStore();
+  const plan = useSelector(selectPlan);
   const [hasStore] = useState(() => dispatch(canSubscribe()));
   const [outcome, setOutcome] = useState(null);
-  const { attempt, busyWith, error } = useAttempt();
+  const { attempt, busyWith } = useAttempt();
+
+  const visitStore = ({ thunk, ifPro, ifNot }) =>
+    dispatch(thunk()).then((isPro) => (isPro ? ifPro : ifNot), noticeOf);
 
   /** @param {keyof ERRANDS} errand */
   const run = (errand) =>
     attempt(errand, async () => {
-      setOutcome(hasStore ? null : NO_STORE);
-      if (!hasStore) return;
-      const { thunk, ifPro, ifNot } = ERRANDS[errand];
-      setOutcome((await dispatch(thunk())) ? ifPro : ifNot);
+      setOutcome(null);
+      const notice = hasStore ? await visitStore(ERRANDS[errand]) : NO_STORE;
+      setOutcome({ notice, plan: selectPlan(getState()) });
     });
 
-  return { hasStore, run, busyWith, notice: error ? noticeOf(error) : outcome };
+  // Once the plan has moved on, the last visit's news is stale.
+  return { hasStore, run, busyWith, notice: outcome?.plan === plan ? outcome.notice : null };
 };

@@ -29,7 +29,7 @@ const ExportRow = () => {
       <TaskRow
         icon="download-outline"
         title="Export data"
-        detail="A zip with a spreadsheet, waypoints and photos"
+        detail="Spreadsheet, waypoints and photos"
         isBusy={busyWith !== null}
         onPress={() => attempt('export', exportData)}
       />

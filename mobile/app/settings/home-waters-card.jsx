@@ -31,6 +31,7 @@ const HomeWaterRows = ({ spotIds, onOpen, onRemove }) => {
           title={name}
           detail={spot && joinFacts([SPOT_TYPES[spot.type].name, REGIONS[spot.region].name])}
           onPress={spot ? () => onOpen(spotId) : undefined}
+          trailing={null}
           style={styles.spot}
         />
         <IconButton

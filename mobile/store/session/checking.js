@@ -1,7 +1,7 @@
 import { getUser, patchUser } from '../../services/http/account.js';
 import { appResumed } from '../lifecycle.js';
 import { regionChosen, selectRegion } from '../preferences.js';
-import { deliverLogout, receiveUser } from './keeping.js';
+import { deliverLogout, receiveUser, restoreSession } from './keeping.js';
 import { regionSettled, selectAccount, selectUserId } from './slice.js';
 import { reportEntitlement } from './subscription.js';
 
@@ -30,8 +30,10 @@ export const listenToCheckAccount = (startListening) => {
 
   startListening({
     actionCreator: appResumed,
-    effect: (_, { dispatch, getState }) => {
+    effect: async (_, { dispatch, getState }) => {
       dispatch(deliverLogout());
+      // A mailed link opens a tab of its own, and the tab that asked for it follows.
+      if (!selectAccount(getState())) await dispatch(restoreSession());
       if (!selectAccount(getState())) return;
       dispatch(reportEntitlement()).catch(tryLater);
       inTurn(() => dispatch(exchangeUser()));

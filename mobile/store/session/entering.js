@@ -14,9 +14,7 @@ const enterWith =
   (post) =>
   (input) =>
   async (dispatch, _, { http }) => {
-    const grant = await post(http, input);
-    dispatch(openSession(grant));
-    return { asksPassword: grant.asks_password === true };
+    dispatch(openSession(await post(http, input)));
   };
 
 export const register = enterWith(postRegistration);

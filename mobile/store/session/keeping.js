@@ -66,7 +66,12 @@ export const openSession =
     dispatch(held?.userId === grant.user.id ? revoke(held) : logOut());
     dispatch(regionChosen(grant.user.region));
     dispatch(
-      sessionOpened({ user: grant.user, phoneTimeMs: nowMs(), tokens: tokensFrom(grant, nowMs()) }),
+      sessionOpened({
+        user: grant.user,
+        phoneTimeMs: nowMs(),
+        tokens: tokensFrom(grant, nowMs()),
+        asksPassword: grant.asks_password === true,
+      }),
     );
   };
 
@@ -106,9 +111,8 @@ export const restoreSession =
       storage.records.read(ACCOUNT_KEY),
       secrets.read(TOKENS_KEY),
     ]).catch(() => []);
-    if (tokens?.userId && tokens.userId === account?.user?.id) {
-      dispatch(sessionRestored({ account, tokens }));
-    }
+    const isWhole = tokens?.userId && tokens.userId === account?.user?.id;
+    if (isWhole && !selectTokens(getState())) dispatch(sessionRestored({ account, tokens }));
   };
 
 /** A sign-in that cannot be stored still holds until the app closes. */

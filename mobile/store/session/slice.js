@@ -22,6 +22,8 @@ const SIGNED_OUT = {
   tokens: null,
   /** What the sign-in screens hand each other. A route's params would show in the address bar. */
   entry: { email: '', purpose: 'sign_in' },
+  /** @type {{ asksPassword: boolean } | null} a new object for each session that begins */
+  arrival: null,
   /** @type {'refused' | 'deleted' | null} why the last session ended, until the user is told */
   farewell: null,
 };
@@ -35,11 +37,17 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState: SIGNED_OUT,
   reducers: {
-    sessionRestored: (_, { payload: { account, tokens } }) => ({ ...SIGNED_OUT, account, tokens }),
+    sessionRestored: (_, { payload: { account, tokens } }) => ({
+      ...SIGNED_OUT,
+      account,
+      tokens,
+      arrival: { asksPassword: false },
+    }),
     sessionOpened: (_, { payload }) => ({
       ...SIGNED_OUT,
       account: accountFrom(payload),
       tokens: payload.tokens,
+      arrival: { asksPassword: payload.asksPassword },
     }),
     sessionClosed: (state, { payload: farewell = null }) => ({
       ...SIGNED_OUT,
@@ -81,6 +89,7 @@ export const sessionSlice = createSlice({
     selectUser: (state) => state.account?.user ?? null,
     selectUserId: (state) => state.account?.user.id ?? null,
     selectEntry: (state) => state.entry,
+    selectArrival: (state) => state.arrival,
     selectFarewell: (state) => state.farewell,
   },
 });
@@ -102,6 +111,7 @@ export const {
   selectUser,
   selectUserId,
   selectEntry,
+  selectArrival,
   selectFarewell,
 } = sessionSlice.selectors;
 

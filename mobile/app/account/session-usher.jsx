@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import Sheet from '../../components/ui/Sheet.jsx';
 import TapButton from '../../components/ui/TapButton.jsx';
 import Type from '../../components/ui/Type.jsx';
 import { sharing } from '../../services/device/sharing.js';
-import { farewellSeen, selectFarewell } from '../../store/session/slice.js';
+import { farewellSeen, selectArrival, selectFarewell } from '../../store/session/slice.js';
 import { LOG_SCREENS } from '../log/screens.js';
-import { leaveScreens } from './leave-screens.js';
+import { leaveEntry, leaveScreens } from './leave-screens.js';
 import { ACCOUNT_SCREENS } from './screens.js';
 
 const MEMBERS_SCREENS = [
@@ -26,16 +26,24 @@ const WORDS = {
   },
 };
 
-/** When the server ends a session, steps back out of the member's own screens and says why. */
-const Farewell = () => {
+/**
+ * Moves the user on when a session begins or ends: back to where they were after signing in, and
+ * out of a member's own screens, with the reason, when the server ends it.
+ */
+const SessionUsher = () => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const farewell = useSelector(selectFarewell);
+  const arrival = useSelector(selectArrival);
+  const [arrivalAtLaunch] = useState(arrival);
+
+  useEffect(() => {
+    if (arrival && arrival !== arrivalAtLaunch) leaveEntry(navigation, arrival);
+  }, [arrival, arrivalAtLaunch, navigation]);
 
   useEffect(() => {
     if (!farewell) return;
-    const { routes } = navigation.getRootState();
-    if (routes.length > 1) leaveScreens(navigation, MEMBERS_SCREENS);
+    leaveScreens(navigation, MEMBERS_SCREENS);
     sharing.clear();
   }, [farewell, navigation]);
 
@@ -57,4 +65,4 @@ const Farewell = () => {
   );
 };
 
-export default Farewell;
+export default SessionUsher;
