@@ -1,4 +1,5 @@
-import { addDays, dateOf, formatDate, formatHour, MINUTE_MS } from '../time/index.js';
+import { hourWords } from '../report/phrases.js';
+import { addDays, dateOf, formatDate, MINUTE_MS } from '../time/index.js';
 
 /**
  * @typedef {object} Advisory
@@ -38,7 +39,7 @@ export const advisoriesInEffect = (advisories, nowMs) =>
   unexpiredAdvisories(advisories, nowMs).filter(({ effective }) => Date.parse(effective) <= nowMs);
 
 const timeAhead = (atMs, nowMs) => {
-  const time = formatHour(atMs).replace(/^[NM]/, (initial) => initial.toLowerCase());
+  const time = hourWords(atMs);
   // Midnight belongs to the day that it ends.
   const date = dateOf(atMs - 1);
   const today = dateOf(nowMs);

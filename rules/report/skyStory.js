@@ -12,9 +12,11 @@ export const skyStory = ({ sky: { events, moon } }) => {
   const majors = events.filter(({ kind }) => MOON_EVENTS[kind]?.period === 'major');
   const times = majors.map(({ kind, atMs }) => `${kind} at ${formatClock(atMs)}`);
   const lowLights = majors.map(({ atMs }) => lightAt(events, atMs)).filter(isLowLight);
+  const one = majors.length === 1 ? 'That lines up' : 'One of those lines up';
+  const which = lowLights.length === 2 ? 'Those line up' : one;
   return paragraph(
     `Fish tend to feed hardest within an hour of the moon passing ${listed(times)}.`,
-    lowLights.length > 0 && `That lines up with ${listed(lowLights)}, when they hunt anyway.`,
+    lowLights.length > 0 && `${which} with ${listed(lowLights)}, when they hunt anyway.`,
     PHASE_NOTES[moonPhaseName(moon.phase)],
   );
 };
