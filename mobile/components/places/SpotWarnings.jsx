@@ -1,10 +1,12 @@
 import { isWithinSeason } from '@grassline/rules/spots';
-import { formatDate } from '@grassline/rules/time';
 import Notice from '../ui/Notice.jsx';
 import { formatRecordDate } from './accessWords.js';
 
-// Any leap year serves to name a day such as `02-29`.
-const formatSeasonDay = (day) => formatDate(`2000-${day}`, 'short');
+const STATE_NAMES = { partly_closed: 'partly closed', doubtful: 'possibly closed' };
+
+/** `Last reported destroyed, August 2024.` */
+const describeReport = ({ state, reported }) =>
+  `Last reported ${STATE_NAMES[state] ?? state}, ${formatRecordDate(reported)}.`;
 
 /**
  * What to know before going: a damaged or private pier, a seasonal closure, closed water nearby.
@@ -17,16 +19,12 @@ const SpotWarnings = ({ spot, date }) => {
       {status && (
         <Notice
           kind={spot.shore_access ? 'warning' : 'error'}
-          lead={status.note}
-          text={status.reported && `Report dated ${formatRecordDate(status.reported)}.`}
+          lead={status.reported && describeReport(status)}
+          text={status.note}
         />
       )}
-      {season && (
-        <Notice
-          kind={isWithinSeason(season, date) ? 'error' : 'info'}
-          icon="calendar-outline"
-          lead={`Closed ${formatSeasonDay(season.from)} to ${formatSeasonDay(season.to)}.`}
-        />
+      {season && isWithinSeason(season, date) && (
+        <Notice kind="error" icon="calendar-outline" lead="Closed for the season." />
       )}
       {cautions.map((caution) => (
         <Notice key={caution} kind="warning" text={caution} />
