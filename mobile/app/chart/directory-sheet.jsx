@@ -1,7 +1,6 @@
 import launches from '@grassline/chart/snapshot/launches.json' with { type: 'json' };
 import { tideTable } from '@grassline/chart/stations.js';
-import { regionAt } from '@grassline/chart/steps/gazetteer/regions.js';
-import { REGIONS } from '@grassline/rules/regions';
+import { regionAt, REGIONS } from '@grassline/rules/regions';
 import { useState } from 'react';
 import Swatch from '../../components/chart/Swatch.jsx';
 import ListRow from '../../components/ui/ListRow.jsx';
@@ -9,7 +8,8 @@ import Segments from '../../components/ui/Segments.jsx';
 import Sheet from '../../components/ui/Sheet.jsx';
 import { useLazyValue } from '../../hooks/useLazyValue.js';
 import { baseChart, habitatChart } from '../../services/chartData.js';
-import { CLOSURE_NAMES } from './place-sheet.jsx';
+import PlaceSheet, { CLOSURE_NAMES } from './place-sheet.jsx';
+import { usePlaceOpener } from './usePlaceOpener.js';
 
 const SECTIONS = [
   { value: 'station', label: 'Tide stations' },
@@ -20,7 +20,8 @@ const SECTIONS = [
 const LAUNCH_NAMES = { ramp: 'Boat ramp', paddle: 'Paddle launch' };
 
 /** The chart's symbols as lists from north to south, for those who cannot see or find them. */
-const DirectorySheet = ({ region, onOpen, onClose }) => {
+const DirectorySheet = ({ region, onClose }) => {
+  const opener = usePlaceOpener(onClose);
   const [section, setSection] = useState('station');
   const places = {
     station: tideTable.stations,
@@ -42,12 +43,10 @@ const DirectorySheet = ({ region, onOpen, onClose }) => {
           leading={<Swatch kind={kind} />}
           title={place.name}
           detail={LAUNCH_NAMES[kind] ?? CLOSURE_NAMES[place.rule]}
-          onPress={() => {
-            onClose();
-            onOpen({ kind, place });
-          }}
+          onPress={() => opener.open({ kind, place })}
         />
       ))}
+      <PlaceSheet opener={opener} />
     </Sheet>
   );
 };

@@ -1,9 +1,12 @@
+import { regionAt } from '@grassline/rules/regions';
 import { formatFeet } from '@grassline/rules/wording';
 import ListRow from '../../components/ui/ListRow.jsx';
 import Notice from '../../components/ui/Notice.jsx';
 import Sheet from '../../components/ui/Sheet.jsx';
 import TapButton from '../../components/ui/TapButton.jsx';
 import Type from '../../components/ui/Type.jsx';
+import { useLazyValue } from '../../hooks/useLazyValue.js';
+import { regionAtlases } from '../../services/atlases.js';
 
 export const CLOSURE_NAMES = {
   no_entry: 'No entry',
@@ -24,8 +27,8 @@ const ClosedWater = ({ water }) => (
   </>
 );
 
-const Reef = ({ reef, atlas, onOpenSpot }) => {
-  const spot = atlas?.spotAt(reef);
+const Reef = ({ reef, onOpenSpot }) => {
+  const spot = useLazyValue(regionAtlases[regionAt(reef)])?.spotAt(reef);
   return (
     <>
       <Type tone="muted">An artificial reef in the state’s inventory.</Type>
@@ -53,9 +56,9 @@ const Reef = ({ reef, atlas, onOpenSpot }) => {
 
 /**
  * Explains a closed water or a reef.
- * @param {{ opener: ReturnType<import('./usePlaceOpener.js').usePlaceOpener>, atlas: object | null }} props
+ * @param {{ opener: ReturnType<import('./usePlaceOpener.js').usePlaceOpener> }} props
  */
-const PlaceSheet = ({ opener: { note, closeNote, open }, atlas }) => {
+const PlaceSheet = ({ opener: { note, closeNote, open } }) => {
   if (!note) return null;
   const openSpot = (place) => {
     closeNote();
@@ -66,7 +69,7 @@ const PlaceSheet = ({ opener: { note, closeNote, open }, atlas }) => {
       {note.kind === 'closed' ? (
         <ClosedWater water={note.place} />
       ) : (
-        <Reef reef={note.place} atlas={atlas} onOpenSpot={openSpot} />
+        <Reef reef={note.place} onOpenSpot={openSpot} />
       )}
     </Sheet>
   );

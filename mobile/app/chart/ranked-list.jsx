@@ -92,7 +92,7 @@ const Ranking = memo(function Ranking({ view, onClose, ...props }) {
         contentContainerStyle={styles.rows}
       />
       {isDirectoryOpen && (
-        <DirectorySheet region={region} onOpen={onOpen} onClose={() => setIsDirectoryOpen(false)} />
+        <DirectorySheet region={region} onClose={() => setIsDirectoryOpen(false)} />
       )}
     </>
   );

@@ -46,7 +46,6 @@ export const useChartContent = ({ region, filters, layers, position }) => {
     if (!base) return null;
     const isOn = (layer) => layers.includes(layer);
     const ownMarks = marksOf({
-      me: position && [position],
       home: homeFeatures.map(({ properties }) => properties),
       catch: catches,
     });
@@ -55,6 +54,8 @@ export const useChartContent = ({ region, filters, layers, position }) => {
       ramp: isOn('ramps') && launchesOf('ramp'),
       reef: isOn('reefs') && habitat?.reefs,
       paddle: isOn('paddle') && launchesOf('paddle'),
+      // Last, so that it does not crowd out the ramp that the angler is standing on.
+      me: position && [position],
     });
     return {
       ...base,

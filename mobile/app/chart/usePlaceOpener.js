@@ -13,8 +13,10 @@ const SCREENS = {
 /**
  * `open({ kind, place })` goes to a place's screen. Closed waters and reefs have none, and become
  * the `note` to show in a sheet.
+ *
+ * @param {() => void} [onLeave] - called before going to another screen
  */
-export const usePlaceOpener = () => {
+export const usePlaceOpener = (onLeave) => {
   const navigation = useNavigation();
   const [note, setNote] = useState(null);
 
@@ -22,9 +24,10 @@ export const usePlaceOpener = () => {
     ({ kind, place }) => {
       if (!(kind in SCREENS)) return setNote({ kind, place });
       const [screen, param] = SCREENS[kind];
+      onLeave?.();
       return navigation.navigate(screen, { [param]: place.id });
     },
-    [navigation],
+    [navigation, onLeave],
   );
   return { open, note, closeNote: () => setNote(null) };
 };

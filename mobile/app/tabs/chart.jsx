@@ -1,7 +1,6 @@
 import { unproject } from '@grassline/chart/drawing.js';
-import { regionAt } from '@grassline/chart/steps/gazetteer/regions.js';
 import { nearestTo } from '@grassline/rules/geometry';
-import { REGIONS } from '@grassline/rules/regions';
+import { regionAt, REGIONS } from '@grassline/rules/regions';
 import { countOf } from '@grassline/rules/wording';
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
@@ -169,7 +168,7 @@ const ChartTab = () => {
           <View style={styles.side}>{atlas && <RankedList {...list} style={styles.screen} />}</View>
         )}
       </View>
-      <PlaceSheet opener={opener} atlas={atlas} />
+      <PlaceSheet opener={opener} />
     </View>
   );
 };

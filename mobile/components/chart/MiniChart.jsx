@@ -1,9 +1,11 @@
 import { project } from '@grassline/chart/drawing.js';
+import { regionAt, REGION_CODES } from '@grassline/rules/regions';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
 import { bandOf } from '../../config/scoreBands.js';
 import { SPACE } from '../../config/theme.js';
+import { regionAtlases } from '../../services/atlases.js';
 import ChartDrawing from './ChartDrawing.jsx';
 import CoastCredit from './CoastCredit.jsx';
 import { boxAround, loosenBox } from './plan/boxes.js';
@@ -14,26 +16,32 @@ import PositionPin from './PositionPin.jsx';
 import SpotLayer from './SpotLayer.jsx';
 import { useChartColors } from './useChartColors.js';
 import { useSize } from './useSize.js';
-import { useWholeCoast } from './useWholeCoast.js';
+import { usePlainChart } from './usePlainChart.js';
 
 const LEAST_SPAN_M = 1300;
 const ROOM_AROUND = 1.4;
 const NEIGHBOUR_OPACITY = 0.4;
 const POINT_RADIUS_PT = 7;
 
+/** The one region that has to be loaded, unless the spot is in none that already is. */
+const regionOf = (spotId, position) =>
+  spotId
+    ? REGION_CODES.find((region) => regionAtlases[region].current?.spot(spotId))
+    : position && regionAt(position);
+
 const Subject = ({ plan, feature, view }) => {
   const { anchor, pathAt } = outlineOf(feature);
   const { mPerPt } = plan.camera;
   const paint = {
     fill: bandOf(view?.scoreOf(feature.properties.id) ?? null).fill,
-    stroke: useChartColors().builtEdge,
+    stroke: useChartColors().raisedEdge,
     strokeWidth: 1.8 * mPerPt,
     strokeLinejoin: 'round',
   };
   return feature.geometry.type === 'Point' ? (
     <Circle cx={anchor.x} cy={anchor.y} r={POINT_RADIUS_PT * mPerPt} {...paint} />
   ) : (
-    <Path d={pathAt(plan.level)} {...paint} />
+    <Path d={pathAt(mPerPt)} {...paint} />
   );
 };
 
@@ -49,7 +57,7 @@ const Subject = ({ plan, feature, view }) => {
 const MiniChart = ({ spotId, position, view = null, heightPt }) => {
   const [size, onLayout] = useSize();
   const { water } = useChartColors();
-  const coast = useWholeCoast();
+  const coast = usePlainChart(regionOf(spotId, position));
   const feature = coast?.atlas.feature(spotId);
   const { lat, lon } = position ?? {};
 

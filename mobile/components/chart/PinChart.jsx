@@ -10,7 +10,7 @@ import { boxHolds } from './plan/boxes.js';
 import { focusAround, openingFocus } from './plan/focus.js';
 import PositionPin from './PositionPin.jsx';
 import SpotLayer from './SpotLayer.jsx';
-import { useWholeCoast } from './useWholeCoast.js';
+import { usePlainChart } from './usePlainChart.js';
 import ZoomButtons from './ZoomButtons.jsx';
 
 const POSITION_DECIMALS = 5;
@@ -30,7 +30,7 @@ const focusFor = (position, region) =>
  */
 const PinChart = ({ position, region, onChange }) => {
   const chartRef = useRef(null);
-  const coast = useWholeCoast();
+  const coast = usePlainChart();
   const [tapped, setTapped] = useState(null);
   const [shown, setShown] = useState(() => ({ position, focus: focusFor(position, region) }));
 

@@ -11,13 +11,14 @@ const RIM = PALETTES.light.surface;
 const RIM_PT = 2;
 const TAIL_SIDE_PT = 10;
 
-const Pin = memo(function Pin({ x, y, score }) {
+const Pin = memo(function Pin({ x, y, hangs, score }) {
+  const top = hangs ? y + PIN.tailPt : y - PIN.tailPt - PIN.heightPt;
   return (
     <View
       testID="score-pin"
-      style={[styles.pin, { transform: [{ translateX: x }, { translateY: y }] }]}
+      style={[styles.pin, { transform: [{ translateX: x }, { translateY: top }] }]}
     >
-      {TAIL}
+      {hangs ? TAIL_ABOVE : TAIL_BELOW}
       <Text allowFontScaling={false} style={[styles.pill, bandStyles[bandOf(score).from]]}>
         {score}
       </Text>
@@ -31,9 +32,9 @@ const Pin = memo(function Pin({ x, y, score }) {
  */
 const ScorePins = ({ view }) => {
   const plan = use(PlanContext);
-  return choosePins(plan, plan.spots.scoresIn(view)).map(({ x, y, score }, rank) => (
+  return choosePins(plan, plan.spots.scoresIn(view)).map(({ x, y, hangs, score }, rank) => (
     // Keyed by rank, so that an hour step moves the same few views and makes no new ones.
-    <Pin key={rank} x={Math.round(x)} y={Math.round(y)} score={score} />
+    <Pin key={rank} x={Math.round(x)} y={Math.round(y)} hangs={hangs} score={score} />
   ));
 };
 
@@ -41,10 +42,12 @@ const styles = StyleSheet.create({
   pin: {
     position: 'absolute',
     left: -PIN.widthPt / 2,
-    top: -PIN.heightPt - PIN.tailPt,
+    top: 0,
     width: PIN.widthPt,
-    height: PIN.heightPt + PIN.tailPt,
+    height: PIN.heightPt,
     zIndex: 1,
+    borderRadius: PIN.heightPt / 2,
+    boxShadow: '0 1px 3px rgba(0, 0, 0, 0.4)',
     ...OWN_LAYER,
     ...OWN_LAYOUT,
   },
@@ -62,11 +65,10 @@ const styles = StyleSheet.create({
   tail: {
     position: 'absolute',
     left: (PIN.widthPt - TAIL_SIDE_PT) / 2,
-    bottom: 3,
     width: TAIL_SIDE_PT,
     height: TAIL_SIDE_PT,
     backgroundColor: RIM,
-    boxShadow: '1px 1px 1px rgba(0, 0, 0, 0.35)',
+    boxShadow: '0 0 1px rgba(0, 0, 0, 0.7)',
     transform: [{ rotate: '45deg' }],
   },
 });
@@ -77,6 +79,7 @@ const bandStyles = StyleSheet.create(
   ),
 );
 
-const TAIL = <View style={styles.tail} />;
+const TAIL_ABOVE = <View style={[styles.tail, { top: 1 - TAIL_SIDE_PT / 2 }]} />;
+const TAIL_BELOW = <View style={[styles.tail, { bottom: 1 - TAIL_SIDE_PT / 2 }]} />;
 
 export default ScorePins;

@@ -14,9 +14,11 @@ const SAMPLE_SCORE = 80;
 
 const Sample = ({ kind }) => {
   const colors = useChartColors();
+  const raised = { fill: bandOf(SAMPLE_SCORE).fill, stroke: colors.raisedEdge };
   const shapes = {
     oyster: { d: 'M4 10l6 6l6 -6l-6 -6z', fill: colors.oyster },
-    built: { d: 'M5 5v10h10v-10z', fill: bandOf(SAMPLE_SCORE).fill, stroke: colors.builtEdge },
+    built: { d: 'M5 5v10h10v-10z', ...raised },
+    bank: { d: 'M1 14l4 4l7 -5l7 -8l-4 -3l-6 7z', ...raised },
     unscored: { d: TILE, fill: bandOf(null).fill },
   };
   if (kind in shapes) return <Path {...shapes[kind]} />;

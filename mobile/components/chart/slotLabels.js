@@ -1,4 +1,5 @@
 import { coastTime, formatHour } from '@grassline/rules/time';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { withZone } from '../../services/device/zone.js';
 
 const AXIS_HOURS = [6, 12, 18];
@@ -20,10 +21,5 @@ const describe = (slotsMs) => {
   };
 };
 
-const described = new WeakMap();
-
 /** Each slot's name and the axis's ticks, written once for a day so that scrubbing formats nothing. */
-export const slotLabels = (slotsMs) => {
-  if (!described.has(slotsMs)) described.set(slotsMs, describe(slotsMs));
-  return described.get(slotsMs);
-};
+export const slotLabels = weakMapMemoize(describe);

@@ -13,9 +13,10 @@ import { ROAMING_BOX, stillServes } from './plan/camera.js';
 /** How far a drawing reaches beyond the screen. Android holds each Svg as one bitmap of this size. */
 export const MARGIN_PT = 110;
 
+// The next drawing starts this much before the last one's edge would show.
+const HEAD_START_PT = 20;
 const REST_MS = 120;
 const GLIDE = { duration: 260, easing: Easing.out(Easing.cubic) };
-const LEAST_FLING_PT_S = 120;
 
 const useLiveCamera = (start) => {
   const x = useSharedValue(start.x);
@@ -42,7 +43,6 @@ const useLiveCamera = (start) => {
       },
       fling: (rightPtS, downPtS) => {
         'worklet';
-        if (Math.hypot(rightPtS, downPtS) < LEAST_FLING_PT_S) return;
         const [left, top, right, bottom] = ROAMING_BOX;
         x.set(withDecay({ velocity: -rightPtS * mPerPt.get(), clamp: [left, right] }));
         y.set(withDecay({ velocity: -downPtS * mPerPt.get(), clamp: [top, bottom] }));
@@ -77,7 +77,7 @@ export const useCamera = (start, size) => {
         latestDrawn.current = camera;
         setDrawn(camera);
       };
-      if (!stillServes(latestDrawn.current, camera, size, MARGIN_PT)) draw();
+      if (!stillServes(latestDrawn.current, camera, size, MARGIN_PT - HEAD_START_PT)) draw();
       clearTimeout(restTimer.current);
       restTimer.current = setTimeout(() => {
         draw();

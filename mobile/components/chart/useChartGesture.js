@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { Platform } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
-import { useSharedValue } from 'react-native-reanimated';
+import { useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { dragBy, zoomAbout } from './plan/camera.js';
 
@@ -12,6 +12,8 @@ const TAP_SLOP_PT = 10;
 const DOUBLE_TAP_SLOP_PT = 40;
 const DOUBLE_TAP_MS = 220;
 const LONGEST_TAP_MS = 900;
+const LEAST_FLING_PT_S = 120;
+const COASTING = { duration: 450 };
 
 /**
  * Pan with momentum, pinch, double-tap and tap, all on the UI thread.
@@ -20,6 +22,8 @@ const LONGEST_TAP_MS = 900;
 export const useChartGesture = ({ read, jumpTo, glideTo, fling, halt }, size, onTap) => {
   const pinchOrigin = useSharedValue({ x: 0, y: 0 });
   const hasPinched = useSharedValue(false);
+  const momentum = useSharedValue(0);
+  const hasBraked = useSharedValue(false);
 
   return useMemo(() => {
     const pan = Gesture.Pan()
@@ -27,13 +31,17 @@ export const useChartGesture = ({ read, jumpTo, glideTo, fling, halt }, size, on
       .averageTouches(true)
       .onBegin(({ x, y, absoluteX, absoluteY }) => {
         halt();
+        hasBraked.set(momentum.get() > 0);
         hasPinched.set(false);
         if (IS_BROWSER) pinchOrigin.set({ x: absoluteX - x, y: absoluteY - y });
       })
       .onChange(({ changeX, changeY }) => jumpTo(dragBy(read(), changeX, changeY)))
       .onEnd(({ velocityX, velocityY }) => {
         // Two fingers never lift together, and the last one's speed is no fling.
-        if (!hasPinched.get()) fling(velocityX, velocityY);
+        if (hasPinched.get() || Math.hypot(velocityX, velocityY) < LEAST_FLING_PT_S) return;
+        fling(velocityX, velocityY);
+        momentum.set(1);
+        momentum.set(withTiming(0, COASTING));
       });
 
     const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
@@ -51,8 +59,23 @@ export const useChartGesture = ({ read, jumpTo, glideTo, fling, halt }, size, on
     const tap = Gesture.Tap()
       .maxDuration(LONGEST_TAP_MS)
       .maxDistance(TAP_SLOP_PT)
-      .onStart(({ x, y }) => scheduleOnRN(onTap, read(), { x, y }));
+      .onStart(({ x, y }) => {
+        // A touch that stops a coasting chart chooses nothing.
+        if (!hasBraked.get()) scheduleOnRN(onTap, read(), { x, y });
+      });
 
     return Gesture.Race(Gesture.Simultaneous(pan, pinch), Gesture.Exclusive(doubleTap, tap));
-  }, [read, jumpTo, glideTo, fling, halt, size, onTap, pinchOrigin, hasPinched]);
+  }, [
+    read,
+    jumpTo,
+    glideTo,
+    fling,
+    halt,
+    size,
+    onTap,
+    pinchOrigin,
+    hasPinched,
+    momentum,
+    hasBraked,
+  ]);
 };

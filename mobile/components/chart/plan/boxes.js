@@ -9,6 +9,9 @@ export const boxAround = ({ x, y }, halfWidth, halfHeight = halfWidth) => [
 
 export const boxesOverlap = (a, b) => a[0] < b[2] && a[2] > b[0] && a[1] < b[3] && a[3] > b[1];
 
+/** @param {{ box: number[] }[]} things */
+export const touchesAny = (things, box) => things.some((thing) => boxesOverlap(thing.box, box));
+
 export const boxHolds = (box, { x, y }) => x >= box[0] && x <= box[2] && y >= box[1] && y <= box[3];
 
 export const middleOfBox = (box) => ({ x: (box[0] + box[2]) / 2, y: (box[1] + box[3]) / 2 });

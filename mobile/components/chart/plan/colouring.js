@@ -16,35 +16,36 @@ export const bestMember = ({ members }, scores) => {
   return best;
 };
 
-/** The figures joined into one path for each of DRAWN_BANDS, for water spots and for built ones. */
+/** The figures joined into one path for each of DRAWN_BANDS, with the raised ones apart. */
 export const joinIntoBands = (figures, scores) => {
   const water = DRAWN_BANDS.map(() => '');
-  const built = DRAWN_BANDS.map(() => '');
+  const raised = DRAWN_BANDS.map(() => '');
   for (const figure of figures) {
     const score = scores[bestMember(figure, scores)];
-    (figure.isBuilt ? built : water)[score === NO_SCORE ? 0 : BAND_BY_SCORE[score]] += figure.d;
+    (figure.isRaised ? raised : water)[score === NO_SCORE ? 0 : BAND_BY_SCORE[score]] += figure.d;
   }
-  return { water, built };
+  return { water, raised };
 };
 
 /**
  * Numbers for the best spots in view, best first and well apart. Only the very best may hide a
- * name or a symbol, and only when none that ties with it stands clear.
+ * symbol, and only when none that ties with it stands clear.
  *
- * @returns {{ x: number, y: number, score: number, member: number }[]}
+ * @returns {{ x: number, y: number, hangs: boolean, score: number, member: number }[]}
  */
 export const choosePins = ({ pinSites, pinCount }, scores) => {
   const ranked = pinSites
-    .map(({ x, y, isClear, figure }) => {
+    .map(({ x, y, hangs, box, isClear, figure }) => {
       const member = bestMember(figure, scores);
-      return { x, y, isClear, member, score: scores[member] };
+      return { x, y, hangs, box, isClear, member, score: scores[member] };
     })
     .sort((a, b) => b.score - a.score || b.isClear - a.isClear);
 
   const pins = [];
   for (const site of ranked) {
     if (pins.length === pinCount || site.score === NO_SCORE) break;
-    const isApart = ({ x, y }) => (x - site.x) ** 2 + (y - site.y) ** 2 >= PIN_SPACING_PT ** 2;
+    const isApart = ({ box }) =>
+      Math.hypot(box[0] - site.box[0], box[1] - site.box[1]) >= PIN_SPACING_PT;
     if (pins.length === 0 || (site.isClear && pins.every(isApart))) pins.push(site);
   }
   return pins;

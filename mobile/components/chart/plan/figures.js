@@ -7,7 +7,7 @@ import { boxesOverlap, cellOf } from './boxes.js';
  * @property {{ x: number, y: number }} anchor
  * @property {string} d
  * @property {boolean} isMarker
- * @property {boolean} isBuilt - a bridge, pier, jetty or reef, which is drawn over the water's spots
+ * @property {boolean} isRaised - drawn over the rest: a structure or walkable bank may lie on a flat
  */
 
 // These two bound the work of an hour step, however many spots are in view.
@@ -54,21 +54,22 @@ const markerFigure = (entries, radiusM) => {
     anchor,
     d: draw(Math.round(anchor.x), Math.round(anchor.y), radiusOf(leader, radiusM)),
     isMarker: true,
-    isBuilt: isBuilt(leader),
+    isRaised: isBuilt(leader),
   };
 };
 
-const outlineFigure = (entry, level) => ({
+const outlineFigure = (entry, { camera, isClose }) => ({
   members: [entry.index],
   anchor: entry.outline.anchor,
-  d: entry.outline.pathAt(level),
+  d: entry.outline.pathAt(camera.mPerPt),
   isMarker: false,
-  isBuilt: isBuilt(entry),
+  isRaised: isBuilt(entry) || (isClose && entry.spot.shore_access),
 });
 
 /** @returns {Figure[]} every spot within `box`, each in exactly one figure */
-export const planFigures = (spots, { box, level, camera: { mPerPt } }) => {
-  const inView = spots.entries.filter(({ outline }) => boxesOverlap(outline.box, box));
+export const planFigures = (spots, frame) => {
+  const { mPerPt } = frame.camera;
+  const inView = spots.entries.filter(({ outline }) => boxesOverlap(outline.box, frame.box));
   const radiusM = markerRadiusPt(inView.length) * mPerPt;
   const outlined = [];
   const small = [];
@@ -77,7 +78,7 @@ export const planFigures = (spots, { box, level, camera: { mPerPt } }) => {
     (isLarge && outlined.length < MOST_OUTLINES ? outlined : small).push(entry);
   }
   return [
-    ...outlined.map((entry) => outlineFigure(entry, level)),
+    ...outlined.map((entry) => outlineFigure(entry, frame)),
     ...gatherIntoCells(small, LEAST_CELL_PT * mPerPt).map((cell) => markerFigure(cell, radiusM)),
   ];
 };

@@ -4,7 +4,7 @@ import { outlineOf } from './outlines.js';
 
 // The heart of each region, as `[west, south, east, north]`. Its far ends are a short pan away.
 const OPENING_BOUNDS = {
-  tampa_bay: [-82.87, 27.5, -82.37, 28.04],
+  tampa_bay: [-82.86, 27.5, -82.36, 28.02],
   sarasota: [-82.74, 27.08, -82.42, 27.5],
   charlotte_harbor: [-82.37, 26.42, -81.93, 26.99],
   naples: [-81.9, 25.83, -81.5, 26.31],

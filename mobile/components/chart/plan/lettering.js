@@ -1,5 +1,5 @@
 import { project } from '@grassline/chart/drawing.js';
-import { boxAround, boxesOverlap, boxHolds, joinBoxes } from './boxes.js';
+import { boxAround, boxHolds, joinBoxes, touchesAny } from './boxes.js';
 import { boxInView, toScreen } from './camera.js';
 
 /** `emWidth` is a generous mean width of a letter, since SVG text cannot be measured in advance. */
@@ -85,8 +85,7 @@ const createSheet = ({ camera, size, box }, figures) => {
   const spotPoints = figures.map(({ anchor }) => toScreen(camera, size, anchor));
   const marks = [];
   const labels = [];
-  const touches = (taken, area) => taken.some((other) => boxesOverlap(other.box, area));
-  const isFree = (area) => !touches(labels, area) && !touches(marks, area);
+  const isFree = (area) => !touchesAny(labels, area) && !touchesAny(marks, area);
   const markRoomPt = MARK_RADIUS_PT * (camera.mPerPt > PACKED_MARKS_REACH_M_PER_PT ? 3 : 1);
 
   const addMark = ({ kind, place }) => {
@@ -101,7 +100,7 @@ const createSheet = ({ camera, size, box }, figures) => {
       .find(
         (at) =>
           ALWAYS_SHOWN_MARKS.includes(kind) ||
-          (isFree(boxAround(at, MARK_RADIUS_PT)) && !touches(marks, boxAround(at, markRoomPt))),
+          (isFree(boxAround(at, MARK_RADIUS_PT)) && !touchesAny(marks, boxAround(at, markRoomPt))),
       );
     if (point) marks.push({ kind, place, ...point, box: boxAround(point, MARK_RADIUS_PT) });
   };
@@ -114,11 +113,11 @@ const createSheet = ({ camera, size, box }, figures) => {
     if (ways.length > 0) labels.push(leastInTheWay(ways, spotPoints));
   };
 
-  return { marks, labels, isFree, addMark, addLabel };
+  return { marks, labels, addMark, addLabel };
 };
 
 /**
- * Places symbols and names so that none collide: the angler's own marks, the chief place names,
+ * Places symbols and names so that none collide: home waters, the chief place names,
  * the layers' symbols, lesser names, and close in the names of spots.
  *
  * @param {{ places: object[], marks: { kind: string, place: object }[], spots: object }} content
@@ -127,15 +126,15 @@ const createSheet = ({ camera, size, box }, figures) => {
 export const planLettering = ({ places, marks, spots }, figures, frame) => {
   const { addMark, addLabel, ...sheet } = createSheet(frame, figures);
   const { mPerPt } = frame.camera;
-  const isAlwaysShown = ({ kind }) => ALWAYS_SHOWN_MARKS.includes(kind);
+  const isHome = ({ kind }) => kind === 'home';
   const addPlaces = (rank) =>
     places
       .filter((place) => place.rank === rank && mPerPt <= RANK_REACH_M_PER_PT[rank])
       .forEach((place) => addLabel(place.name, place.kind, project(place)));
 
-  marks.filter(isAlwaysShown).forEach(addMark);
+  marks.filter(isHome).forEach(addMark);
   addPlaces(1);
-  marks.filter((mark) => !isAlwaysShown(mark)).forEach(addMark);
+  marks.filter((mark) => !isHome(mark)).forEach(addMark);
   [2, 3].forEach(addPlaces);
 
   if (mPerPt > SPOT_NAME_REACH_M_PER_PT) return sheet;

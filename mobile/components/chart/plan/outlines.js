@@ -1,11 +1,24 @@
-import { DETAIL_LEVELS, pathText, project } from '@grassline/chart/drawing.js';
+import { pathText, project } from '@grassline/chart/drawing.js';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import simplify from 'simplify-js';
 
 const LINE_HALF_WIDTH_M = 12;
 
-// For each of DETAIL_LEVELS. From far out a shoreline's strip is thinner than a hair. A stroke
-// would widen it too, but costs several times as much to paint at each hour step.
-const WIDENING_M = [230, 60, 0, 0];
+// From far out a shoreline's strip is thinner than a hair, so it is widened to about three points.
+// A stroke would do the same, but costs several times as much to paint at each hour step.
+const TRACINGS = [
+  { fromMPerPt: 280, toleranceM: 240, wideningM: 320 },
+  { fromMPerPt: 170, toleranceM: 140, wideningM: 190 },
+  { fromMPerPt: 100, toleranceM: 80, wideningM: 115 },
+  { fromMPerPt: 55, toleranceM: 40, wideningM: 55 },
+  { fromMPerPt: 20, toleranceM: 14, wideningM: 0 },
+  { fromMPerPt: 0, toleranceM: 2, wideningM: 0 },
+];
+
+const tracingAt = (mPerPt) => TRACINGS.find(({ fromMPerPt }) => mPerPt >= fromMPerPt);
+
+/** Whether outlines are drawn on their true edges, so that neighbours meet without overlapping. */
+export const hasTrueEdges = (mPerPt) => tracingAt(mPerPt).wideningM === 0;
 
 const headingOf = (from, to) => Math.atan2(to.y - from.y, to.x - from.x);
 
@@ -45,10 +58,10 @@ const widen = (ring, byM) => {
   });
 };
 
-const ringAt = (ring, level) => {
-  const corners = simplify([...ring, ring[0]], DETAIL_LEVELS[level].toleranceM, true).slice(1);
+const traceRing = (ring, { toleranceM, wideningM }) => {
+  const corners = simplify([...ring, ring[0]], toleranceM, true).slice(1);
   if (corners.length < 2) return ring;
-  return WIDENING_M[level] === 0 ? corners : widen(corners, WIDENING_M[level]);
+  return wideningM === 0 ? corners : widen(corners, wideningM);
 };
 
 const boxOfPoints = (points) => {
@@ -61,24 +74,21 @@ const traceOutline = ({ geometry, properties }) => {
   const anchor = project(properties);
   const rings = RINGS[geometry.type](geometry.coordinates);
   const box = boxOfPoints([anchor, ...rings.flat()]);
-  const paths = [];
+  const pathOf = weakMapMemoize((tracing) =>
+    pathText(rings.map((ring) => traceRing(ring, tracing))),
+  );
   return {
     anchor,
     box,
     spanM: Math.max(box[2] - box[0], box[3] - box[1]),
-    pathAt: (level) => (paths[level] ??= pathText(rings.map((ring) => ringAt(ring, level)))),
+    pathAt: (mPerPt) => pathOf(tracingAt(mPerPt)),
   };
 };
 
-const traced = new WeakMap();
-
 /**
  * A spot or closed water on the drawing plane. It is traced from the very feature that taps and
- * catches are matched against, once, and written as a path at each level when first seen there.
+ * catches are matched against, once, and written as a path for each range of zoom when first seen in it.
  *
  * @returns {{ anchor: object, box: number[], spanM: number, pathAt: (level: number) => string }}
  */
-export const outlineOf = (feature) => {
-  if (!traced.has(feature)) traced.set(feature, traceOutline(feature));
-  return traced.get(feature);
-};
+export const outlineOf = weakMapMemoize(traceOutline);

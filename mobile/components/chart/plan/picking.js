@@ -1,10 +1,10 @@
 import { unproject } from '@grassline/chart/drawing.js';
-import { boxHolds } from './boxes.js';
+import { boxHolds, loosenBox } from './boxes.js';
 import { fromScreen, toScreen } from './camera.js';
 import { bestMember, choosePins } from './colouring.js';
-import { pinBox } from './planView.js';
 
 const DIRECT_HIT_PT = 12;
+const PIN_TARGET_PT = 30;
 const NEAR_MISS_PT = 26;
 
 /**
@@ -37,7 +37,9 @@ export const pickAt = (plan, point, { view, closedWaterAt }) => {
     return found(nearest?.kind, nearest?.place);
   };
   const marks = plan.marks.filter(({ kind }) => kind !== 'me');
-  const pin = choosePins(plan, scores).find((each) => boxHolds(pinBox(each), point));
+  const pin = choosePins(plan, scores).find(({ box }) =>
+    boxHolds(loosenBox(box, 1, PIN_TARGET_PT), point),
+  );
 
   return (
     found('spot', pin && spots.entries[pin.member].spot) ??

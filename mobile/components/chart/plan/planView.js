@@ -1,5 +1,5 @@
 import { detailLevelAt } from '@grassline/chart/drawing.js';
-import { boxAround, boxesOverlap, boxHolds, cellOf } from './boxes.js';
+import { boxAround, boxesOverlap, boxHolds, cellOf, touchesAny } from './boxes.js';
 import { boxInView, clamp, isClose, toScreen } from './camera.js';
 import { planFigures } from './figures.js';
 import { planLettering } from './lettering.js';
@@ -24,15 +24,23 @@ import { outlineOf } from './outlines.js';
  */
 export const NO_INSETS = { top: 0, bottom: 0 };
 
-/** A number's pill, which stands on a tail above its spot. */
+/** A number's pill, which stands on a tail above its spot, or `hangs` below it. */
 export const PIN = { widthPt: 36, heightPt: 24, tailPt: 7 };
 
+// A pill may graze the symbol on its own spot.
+const PIN_GRAZE_PT = 3;
 const PT2_PER_PIN = 36_000;
 const OYSTER_CELL_PT = 14;
 const OYSTER_OUTLINE_REACH_M_PER_PT = 12;
 
-export const pinBox = ({ x, y }) =>
-  boxAround({ x, y: y - PIN.tailPt - PIN.heightPt / 2 - 3 }, PIN.widthPt / 2, PIN.heightPt / 2);
+const pinBox = ({ x, y, hangs }) => {
+  const awayPt = PIN.tailPt + PIN.heightPt / 2;
+  return boxAround(
+    { x, y: y + (hangs ? awayPt : -awayPt) },
+    PIN.widthPt / 2,
+    PIN.heightPt / 2 - PIN_GRAZE_PT,
+  );
+};
 
 const tilesIn = (tileSet, { box, level }) =>
   tileSet[level].filter((tile) => boxesOverlap(tile.box, box));
@@ -60,29 +68,35 @@ const planOysters = ({ oysterBeds, oysterMarks }, frame) => {
   return [...diamonds.values()].join('');
 };
 
-const planClosedWater = (closedWaters, { box, level }) =>
+const planClosedWater = (closedWaters, { box, camera }) =>
   closedWaters
-    .map(outlineOf)
+    .map((feature) => outlineOf(feature))
     .filter((outline) => boxesOverlap(outline.box, box))
-    .map((outline) => outline.pathAt(level))
+    .map((outline) => outline.pathAt(camera.mPerPt))
     .join('');
 
-const coveredBoxes = ({ width, height }, { top, bottom, corner }) =>
+const controlsOver = ({ width, height }, { top, bottom, corner }) =>
   [
     top > 0 && [0, 0, width, top],
     bottom > 0 && [0, height - bottom, width, height],
     corner && [width - corner.width, top, width, top + corner.height],
-  ].filter(Boolean);
+  ]
+    .filter(Boolean)
+    .map((box) => ({ box }));
 
-/** Where a number could stand in full view. */
-const planPinSites = (figures, { camera, size }, { isFree, isUncovered }) => {
-  const sidePt = PIN.widthPt / 2 + 2;
-  const onScreen = [sidePt, PIN.heightPt + PIN.tailPt, size.width - sidePt, size.height];
-  return figures
-    .map((figure) => ({ figure, ...toScreen(camera, size, figure.anchor) }))
-    .filter((site) => boxHolds(onScreen, site))
-    .filter((site) => isUncovered(pinBox(site)) && isUncovered(boxAround(site, 1)))
-    .map((site) => ({ ...site, isClear: isFree(pinBox(site)) }));
+/** Where each figure's number could go in full view, off the `obstacles` and if it can the marks. */
+const planPinSites = (figures, { camera, size }, obstacles, marks) => {
+  const [sidePt, endPt] = [PIN.widthPt / 2 + 2, PIN.heightPt + PIN.tailPt];
+  const onScreen = [sidePt, endPt, size.width - sidePt, size.height - endPt];
+  return figures.flatMap((figure) => {
+    const { x, y } = toScreen(camera, size, figure.anchor);
+    if (!boxHolds(onScreen, { x, y })) return [];
+    const sites = [false, true]
+      .map((hangs) => ({ figure, x, y, hangs, box: pinBox({ x, y, hangs }) }))
+      .filter(({ box }) => !touchesAny(obstacles, box))
+      .map((site) => ({ ...site, isClear: !touchesAny(marks, site.box) }));
+    return sites.find(({ isClear }) => isClear) ?? sites.slice(0, 1);
+  });
 };
 
 /**
@@ -103,17 +117,17 @@ export const planView = (content, { camera, size, marginPt = 0, insets = NO_INSE
     isClose: isClose(camera),
   };
   const figures = planFigures(spots, frame);
-  const { marks, labels, isFree } = planLettering(content, figures, frame);
-  const covered = coveredBoxes(size, insets);
-  const isUncovered = (box) => !covered.some((control) => boxesOverlap(control, box));
+  const lettering = planLettering(content, figures, frame);
+  const covered = controlsOver(size, insets);
+  const labels = lettering.labels.filter(({ box }) => !touchesAny(covered, box));
   const openPt2 = size.width * (size.height - insets.top - insets.bottom);
   return {
     ...frame,
     spots,
     figures,
-    marks,
-    labels: labels.filter((label) => isUncovered(label.box)),
-    pinSites: planPinSites(figures, frame, { isFree, isUncovered }),
+    marks: lettering.marks,
+    labels,
+    pinSites: planPinSites(figures, frame, [...covered, ...labels], lettering.marks),
     pinCount: clamp(Math.round(openPt2 / PT2_PER_PIN), 3, 10),
     outerFringe: tilesIn(coast.outerFringe, frame),
     innerFringe: tilesIn(coast.innerFringe, frame),

@@ -1,5 +1,6 @@
 import { createAtlas, isRecommended } from '@grassline/rules/spots';
 import { dateOf } from '@grassline/rules/time';
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { outlineOf } from './outlines.js';
 
 export const NO_SCORE = -1;
@@ -14,15 +15,14 @@ export const createSpotSet = (features) => {
     .sort((a, b) => b.outline.spanM - a.outline.spanM)
     .map((entry, index) => ({ ...entry, index }));
   const unscored = new Int8Array(entries.length).fill(NO_SCORE);
-  const columns = new WeakMap();
 
   // A ruined pier or a closed canal stays grey, however well the fish may be biting there.
-  const readScores = (view) => {
+  const readScores = weakMapMemoize((view) => {
     const date = dateOf(view.startMs);
     return Int8Array.from(entries, ({ spot }) =>
       isRecommended(spot, date) ? (view.scoreOf(spot.id) ?? NO_SCORE) : NO_SCORE,
     );
-  };
+  });
 
   return {
     /** Largest first. */
@@ -30,10 +30,6 @@ export const createSpotSet = (features) => {
     spotAt: createAtlas(features).spotAt,
 
     /** Each entry's score in a ForecastView, worked out once. */
-    scoresIn: (view) => {
-      if (!view) return unscored;
-      if (!columns.has(view)) columns.set(view, readScores(view));
-      return columns.get(view);
-    },
+    scoresIn: (view) => (view ? readScores(view) : unscored),
   };
 };
