@@ -86,3 +86,9 @@ export const fingersOn = async (page) => {
 
 /** The middle of one of the hour strip's bars. */
 export const hourBar = (page, slot) => middleOf(hourStrip(page).getByTestId('hour-bar').nth(slot));
+
+/** The properties of a region's spots, as the server lists them. */
+export const spotsOf = async (page, region = 'tampa_bay') => {
+  const { features } = await (await page.request.get(`/spots?region=${region}`)).json();
+  return features.map(({ properties }) => properties);
+};
