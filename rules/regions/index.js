@@ -2,26 +2,26 @@
 export const REGIONS = {
   tampa_bay: {
     name: 'Tampa Bay',
-    reach: 'Anclote Key to Anna Maria',
-    bounds: [-82.95, 27.44, -82.33, 28.3],
+    reach: 'Port Richey to Anna Maria',
+    bounds: [-82.87, 27.45, -82.37, 28.31],
     mainStationId: '8726520',
   },
   sarasota: {
     name: 'Sarasota',
     reach: 'Cortez to Venice',
-    bounds: [-82.82, 27.0, -82.38, 27.54],
+    bounds: [-82.8, 27.03, -82.42, 27.52],
     mainStationId: '8726083',
   },
   charlotte_harbor: {
     name: 'Charlotte Harbor',
     reach: 'Lemon Bay to Sanibel',
-    bounds: [-82.5, 26.38, -81.72, 27.1],
+    bounds: [-82.45, 26.4, -81.77, 27.06],
     mainStationId: '8725541',
   },
   naples: {
     name: 'Naples',
     reach: 'Estero Bay to Chokoloskee',
-    bounds: [-82.03, 25.75, -81.3, 26.52],
+    bounds: [-81.99, 25.74, -81.3, 26.5],
     mainStationId: '8725110',
   },
 };

@@ -29,6 +29,7 @@ import {
 const SNAP_M = 450;
 const OUTLINE_TOLERANCE_M = 6;
 const LEAST_AREA_M2 = 4000;
+const LEAST_HOLE_M2 = 120_000;
 const LEAST_WIDTH_M = 20;
 const LEAST_SHARE_OF_LARGEST = 0.15;
 
@@ -81,7 +82,10 @@ const trace = (cells, blurCells, isFree) => {
   const share = own.map((votes, i) => votes / Math.max(free[i], 0.02));
   const rings = contours().size([width, height]).contour(share, 0.5).coordinates.flat();
   const toRing = (ring) => ring.map(([column, row]) => gridPoint(west + column, south + row));
-  return merge([rings.map((ring) => thinLine(toRing(ring.slice(1)), OUTLINE_TOLERANCE_M))]);
+  const outline = merge([
+    rings.map((ring) => thinLine(toRing(ring.slice(1)), OUTLINE_TOLERANCE_M)),
+  ]);
+  return outline.filter((ring) => areaM2([ring]) > 0 || -areaM2([ring]) >= LEAST_HOLE_M2);
 };
 
 /** The water being shared out. Whatever one spot takes, no later spot on this board can have. */

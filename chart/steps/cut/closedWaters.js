@@ -1,4 +1,5 @@
 import { regionAt } from '@grassline/rules/regions';
+import { Refusal, unlessRefused } from '../gazetteer/refusal.js';
 import {
   alongside,
   areaM2,
@@ -10,7 +11,7 @@ import {
 } from '../water/shapes.js';
 import { createBoard } from './board.js';
 import { cutBay, withPockets } from './enclosed.js';
-import { islandOf } from './strips.js';
+import { smallIslandAt } from './strips.js';
 
 const LARGEST_BASIN_M2 = 1e6;
 const LONGEST_BASIN_M = 3000;
@@ -20,22 +21,44 @@ const SCRAP_M2 = 1500;
 const withBasins = (board, zone) =>
   withPockets(board, board.freePartOf(zone), LARGEST_BASIN_M2, LONGEST_BASIN_M);
 
+const cornersOf = ({ line }) => {
+  if (!line) throw new Refusal('It needs its line');
+  return line.map(toPoint);
+};
+
+const reachOf = ({ reach_m: [reachM] }) => {
+  if (!reachM) throw new Refusal('It needs its reach_m');
+  return reachM;
+};
+
 const OUTLINES = {
-  area: (board, { line }) => withBasins(board, merge([[line.map(toPoint)]])),
-  band: (board, water) => withBasins(board, alongside(water.line.map(toPoint), water.reach_m[0])),
-  key: (board, water) => board.freePartOf(around(islandOf(board.sea, water)[0], water.reach_m[0])),
-  bay: cutBay,
+  area: (board, water) => withBasins(board, merge([[cornersOf(water)]])),
+  band: (board, water) => withBasins(board, alongside(cornersOf(water), reachOf(water))),
+  key: (board, water) =>
+    board.freePartOf(around(smallIslandAt(board.sea, water)[0], reachOf(water))),
+  bay: (board, water) => cutBay(board, { ...water, reach_m: [reachOf(water)] }),
+};
+
+const outlineOf = (board, water) => {
+  const pieces = piecesOf(OUTLINES[water.shape](board, water)).filter(
+    (piece) => areaM2(piece) > SCRAP_M2,
+  );
+  if (pieces.length === 0) throw new Refusal('It holds no water');
+  return pieces.flat();
 };
 
 /** The outline of each closed water that has one. */
 export const cutClosedWaters = (sea, closedWaters) => {
   const board = createBoard(sea);
-  const outlineOf = (water) =>
-    piecesOf(OUTLINES[water.shape](board, water))
-      .filter((piece) => areaM2(piece) > SCRAP_M2)
-      .flat();
+  const refuse =
+    ({ id, name }) =>
+    (why) => {
+      throw new Refusal(`Cannot cut ${name} (${id}): ${why}`);
+    };
   return new Map(
-    closedWaters.filter(({ shape }) => shape !== 'point').map((water) => [water, outlineOf(water)]),
+    closedWaters
+      .filter(({ shape }) => shape !== 'point')
+      .map((water) => [water, unlessRefused(() => outlineOf(board, water), refuse(water))]),
   );
 };
 

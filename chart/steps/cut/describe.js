@@ -93,6 +93,7 @@ export const createDescriber = (sea, gazetteer) => {
     const { id, name, inside, beside, ...cover } = covers.get(place.id) ?? UNMEASURED;
     const water = place.water ?? (facesGulf(sea, anchor, place.type) ? 'gulf' : 'bay');
     const { stationId, launches } = nearestByWater(placesFrom, anchor);
+    const fetchM = fetchAround(sea, anchor);
     const status = statusOf(place);
     const shore = shoreOf(place, status);
     const closure = inside.map(closedWater).find(({ from }) => from);
@@ -104,11 +105,11 @@ export const createDescriber = (sea, gazetteer) => {
       region: regionAt(place),
       shore_access: shore !== null,
       nearest_station_id: stationId,
-      species: speciesOf({ type: place.type, water, ...cover }),
+      species: speciesOf({ ...place, ...cover, water, fetch_m: fetchM }),
       ...toPosition(anchor),
       water,
       ...cover,
-      fetch_m: fetchAround(sea, anchor),
+      fetch_m: fetchM,
       recommended: status === null || status.state === 'partly_closed',
       closed_season: closure ? { from: closure.from, to: closure.to } : null,
       status,

@@ -66,10 +66,8 @@ export const cutPass = (board, place) => {
   if (piecesOf(shores).length < 2) throw new Refusal('No shore on both sides');
   const between = board.freePartOf(overlap(hullOf(shores.flat()), corridor));
   const water = pieceAt(between, centreOf(centre));
-  const pass = finish(board, water, centre);
-  if (countMouths(board.sea, pass) < 2)
-    throw new Refusal('The coast does not leave it open at both ends');
-  return pass;
+  if (countMouths(board.sea, water) < 2) throw new Refusal('Not open at both ends');
+  return finish(board, water, centre);
 };
 
 /** For each cell of a zone, the clearance at the tightest point of the widest way to it. */

@@ -5,9 +5,13 @@ import { snap, withoutArms, withoutScraps } from './board.js';
 const SLIVER_M = 50;
 const BLUR_CELLS = 3;
 
-export const flatSeeds = (board, place) => [
-  { cell: snap(place, 'free water', board.isFree), limitM: place.length_m / 2, owner: place },
-];
+export const OPEN_FLAT_SHAPES = ['grass', 'shoal'];
+
+export const flatSeed = (board, place) => ({
+  cell: snap(place, 'free water', board.isFree),
+  limitM: place.length_m / 2,
+  owner: place,
+});
 
 /** Each flat's ground: the free water that is nearer to it than to any other flat. */
 export const shareFlats = (board, seeds) => spread(seeds, board.isFree);

@@ -1,50 +1,13 @@
-import polylabel from 'polylabel';
 import { SHAPE_FIGURES } from '../gazetteer/columns.js';
 import { Refusal, unlessRefused } from '../gazetteer/refusal.js';
 import { isBlank } from '../gazetteer/tables.js';
-import { centreOf } from '../water/grid.js';
-import {
-  alongside,
-  around,
-  overlap,
-  piecesOf,
-  toCoordinates,
-  toGeometry,
-  toPoint,
-} from '../water/shapes.js';
-import { createBoard, snap, withoutScraps } from './board.js';
+import { alongside, around, toPoint } from '../water/shapes.js';
+import { anchorShapes, anchorStructure } from './anchors.js';
+import { createBoard, withoutScraps } from './board.js';
 import { isAlwaysClosed } from './closedWaters.js';
 import { cutBay, cutPass } from './enclosed.js';
-import { cutFlat, flatSeeds, shareFlats } from './flats.js';
+import { OPEN_FLAT_SHAPES, cutFlat, flatSeed, shareFlats } from './flats.js';
 import { cutStrip, shareStrips, stripSeeds } from './strips.js';
-
-const ANCHOR_PRECISION = 2;
-const ANCHOR_NEAR_M = 300;
-const ROOMY_SHARE = 0.7;
-
-// A pier's recorded position is often its landward end.
-const PIER_SNAP_M = 200;
-
-const poleOf = (shape) => {
-  const [piece] = piecesOf(shape);
-  return (
-    piece &&
-    polylabel(
-      piece.map((ring) => ring.map(({ x, y }) => [x, y])),
-      ANCHOR_PRECISION,
-    )
-  );
-};
-
-/** The roomiest water in a shape. A strip is as roomy all along, so its own position decides. */
-const anchorIn = (shape, place) => {
-  const pole = poleOf(shape);
-  const nearPole = poleOf(overlap(shape, around([toPoint(place)], ANCHOR_NEAR_M)));
-  const [x, y] = (nearPole?.distance >= ROOMY_SHARE * pole.distance ? nearPole : pole).map(
-    Math.round,
-  );
-  return { x, y };
-};
 
 const withItsFigures = (place) => {
   const missing = SHAPE_FIGURES[place.shape].find((column) => isBlank(place[column]));
@@ -52,101 +15,105 @@ const withItsFigures = (place) => {
   return place;
 };
 
-const cutAlong = (widen) => (board, place) =>
-  withoutScraps(board.freePartOf(widen(place.line.map(toPoint), place.reach_m[0])));
-
-const drawStructure = (sea, place) => {
-  const anchor = centreOf(snap(place, 'water', sea.isWater, PIER_SNAP_M));
-  const geometry =
-    place.shape === 'point'
-      ? { type: 'Point', coordinates: toCoordinates(anchor) }
-      : { type: 'LineString', coordinates: place.line.map(toPoint).map(toCoordinates) };
-  return { anchor, geometry };
-};
-
 /**
- * Cuts places out of the sea in stages, each from the water that the earlier ones left. The
- * results gather in `cuts` and `refusals`, both keyed by place.
+ * Cuts places out of the sea in three stages, each from the water that the earlier ones left.
+ * Outlines gather in `shapes` and reasons in `refusals`, both keyed by place.
  *
  * @param {Map<object, object[]>} closedOutlines - from `cutClosedWaters`
  */
 export const createCutter = (sea, closedOutlines) => {
-  const cuts = new Map();
+  const shapes = new Map();
   const refusals = new Map();
 
   const openBoard = () => {
     const board = createBoard(sea);
-    closedOutlines.forEach((outline, water) => isAlwaysClosed(water) && board.take(outline));
+    closedOutlines.forEach((outline, closed) => isAlwaysClosed(closed) && board.take(outline));
     return board;
   };
 
-  /** Runs `step` on each place of these shapes, and notes those that it refuses. */
-  const each = (places, shapes, step) =>
+  /** The results of `step` for each place of these kinds that it does not refuse. */
+  const each = (places, kinds, step) =>
     places
-      .filter((place) => shapes.includes(place.shape) && !refusals.has(place))
-      .flatMap((place) => {
-        const result = unlessRefused(
-          () => step(withItsFigures(place)),
-          (why) => refusals.set(place, why),
-        );
-        return refusals.has(place) ? [] : result;
-      });
+      .filter((place) => kinds.includes(place.shape) && !refusals.has(place))
+      .flatMap((place) =>
+        unlessRefused(
+          () => [step(withItsFigures(place))],
+          (why) => {
+            refusals.set(place, why);
+            return [];
+          },
+        ),
+      );
 
-  const inTurn = (board, places, shapes, cut) =>
-    each(places, shapes, (place) => {
-      const shape = cut(board, place);
+  const takeInTurn = (board, places, kinds, cut) =>
+    each(places, kinds, (place) => {
+      const shape = cut(place);
       board.take(shape);
-      cuts.set(place, { shape, anchor: anchorIn(shape, place), geometry: toGeometry(shape) });
+      shapes.set(place, shape);
+      return shape;
     });
 
-  const board = openBoard();
-  const share = (places, shapes, seedsOf, shareOut) =>
-    shareOut(
+  const cutStrips = (board, places, kinds) => {
+    const strips = shareStrips(
       board,
-      each(places, shapes, (place) => seedsOf(board, place)),
+      each(places, kinds, (place) => stripSeeds(board, place)).flat(),
     );
-  const cutStrips = (places, shapes) => {
-    const strips = share(places, shapes, stripSeeds, shareStrips);
-    inTurn(board, places, shapes, (_, place) => cutStrip(board, strips.get(place) ?? []));
+    return takeInTurn(board, places, kinds, (place) => cutStrip(board, strips.get(place) ?? []));
   };
-  const flatGrounds = (places) => share(places, ['grass', 'shoal'], flatSeeds, shareFlats);
+
+  const cutAlongLines = (places, kind, widen) => {
+    const board = openBoard();
+    takeInTurn(board, places, [kind], (place) =>
+      withoutScraps(board.freePartOf(widen(place.line.map(toPoint), place.reach_m[0]))),
+    );
+  };
+
+  const water = openBoard();
+  const flatGrounds = (places) =>
+    shareFlats(
+      water,
+      each(places, OPEN_FLAT_SHAPES, (place) => flatSeed(water, place)),
+    );
 
   return {
-    board,
-    cuts,
+    water,
+    shapes,
     refusals,
     flatGrounds,
 
     cutNamedWater(places) {
       const smallestFirst = places.toSorted((a, b) => (a.reach_m[0] ?? 0) - (b.reach_m[0] ?? 0));
-      // A bank lies over the edge of a pass, so that the pass still runs from shore to shore.
+      // Passes and bays are found as if the banks were not there, so that they run shore to shore.
       const banks = openBoard();
-      const strips = shareStrips(
-        banks,
-        each(places, ['bank'], (place) => stripSeeds(banks, place)),
+      const bankShapes = cutStrips(banks, places, ['bank']);
+      takeInTurn(water, smallestFirst, ['pass'], (place) => cutPass(water, place));
+      takeInTurn(water, smallestFirst, ['bay'], (place) =>
+        withoutScraps(banks.freePartOf(cutBay(water, place))),
       );
-      inTurn(banks, places, ['bank'], (_, place) => cutStrip(banks, strips.get(place) ?? []));
-      inTurn(board, smallestFirst, ['pass'], cutPass);
-      inTurn(board, smallestFirst, ['bay'], (_, place) =>
-        withoutScraps(banks.freePartOf(cutBay(board, place))),
-      );
-      each(places, ['bank'], (place) => board.take(cuts.get(place).shape));
-      cutStrips(places, ['mouth', 'shore', 'key']);
+      bankShapes.forEach(water.take);
+      cutStrips(water, places, ['mouth', 'shore', 'key']);
     },
 
-    cutFlats(places, grounds = flatGrounds(places)) {
-      inTurn(board, places, ['grass', 'shoal'], (_, place) =>
-        cutFlat(board, grounds.get(place), place),
+    cutFlats(places) {
+      const grounds = flatGrounds(places);
+      takeInTurn(water, places, OPEN_FLAT_SHAPES, (place) =>
+        cutFlat(water, grounds.get(place), place),
       );
     },
 
-    /** Structures stand in other spots' water, so they give way only to their own kind. */
+    /**
+     * Structures stand in other spots' water, so they give way only to their own kind.
+     *
+     * @returns {Map<object, { anchor: object, geometry: object, shape?: object[] }>} every place cut
+     */
     cutStructures(places) {
-      inTurn(openBoard(), places, ['span'], cutAlong(alongside));
-      inTurn(openBoard(), places, ['reef'], cutAlong(around));
-      each(places, ['line', 'point'], (place) => {
-        cuts.set(place, drawStructure(sea, place));
-      });
+      cutAlongLines(places, 'span', alongside);
+      cutAlongLines(places, 'reef', around);
+      const standing = each(places, ['line', 'point'], (place) => [
+        place,
+        anchorStructure(sea, place),
+      ]);
+      return new Map([...anchorShapes(shapes), ...standing]);
     },
   };
 };

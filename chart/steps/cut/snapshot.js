@@ -36,14 +36,14 @@ const cutSpots = (sea, gazetteer, closedOutlines, report) => {
   report('Cutting open flats');
   cutter.cutFlats(places);
   report('Cutting bridges, reefs, piers and jetties');
-  cutter.cutStructures(places);
+  const cuts = cutter.cutStructures(places);
   refuse([...namingFaults(gazetteer), ...cutter.refusals]);
 
   report('Finding tide stations, launches and shelter');
   const describe = createDescriber(sea, gazetteer);
   const faults = [];
   const spots = places.map((place) => {
-    const { anchor, geometry } = cutter.cuts.get(place);
+    const { anchor, geometry } = cuts.get(place);
     const properties = unlessRefused(
       () => describe(place, anchor),
       (why) => faults.push([place, why]),

@@ -1,9 +1,22 @@
+import { median } from 'd3-array';
+
 const GRASSY_PCT = 15;
 const OYSTER_BAR_ACRES = 0.25;
 const DEEP_FLAT_FT = 4;
+const MARSH_GRASS_PCT = 50;
+const OPEN_BAY_FETCH_M = 3000;
 const MOST_SPECIES = 8;
 
 const GULF_STRUCTURE = ['spanish_mackerel', 'snook', 'sheepshead', 'mangrove_snapper', 'pompano'];
+const OPEN_BAY_STRUCTURE = [
+  'mangrove_snapper',
+  'spanish_mackerel',
+  'sheepshead',
+  'tarpon',
+  'cobia',
+  'pompano',
+  'gag',
+];
 const RIVER_STRUCTURE = ['snook', 'black_drum', 'sheepshead', 'jack', 'tarpon'];
 const RIVER_BANK = ['snook', 'redfish', 'jack', 'tarpon', 'ladyfish'];
 const BAY_REEF = [
@@ -18,7 +31,7 @@ const BAY_REEF = [
 /** What guides and reports name for each kind of place, most typical first. */
 const BY_PLACE = {
   flat: {
-    gulf: ['trout', 'pompano', 'spanish_mackerel', 'tarpon', 'cobia', 'blacktip_shark'],
+    gulf: ['trout', 'redfish', 'spanish_mackerel', 'cobia', 'tarpon', 'snook'],
     bay: ['redfish', 'snook', 'trout', 'jack', 'ladyfish'],
     river: RIVER_BANK,
   },
@@ -54,9 +67,21 @@ const BY_PLACE = {
   },
 };
 
+const usualIn = (spot) => {
+  const isStructure = spot.type === 'pier' || spot.type === 'bridge';
+  if (isStructure && spot.water === 'bay' && median(spot.fetch_m) >= OPEN_BAY_FETCH_M)
+    return OPEN_BAY_STRUCTURE;
+  // North of Anclote the Gulf shore is grass and mangrove, and holds no surf fish.
+  const isMarsh =
+    spot.grass_pct >= MARSH_GRASS_PCT || (spot.mangroves && spot.grass_pct >= GRASSY_PCT);
+  return BY_PLACE[spot.type][
+    spot.type === 'shoreline' && spot.water === 'gulf' && isMarsh ? 'bay' : spot.water
+  ];
+};
+
 /** A spot's species, from its type, its water, and the grass, oysters and mangroves in it. */
 export const speciesOf = (spot) => {
-  const usual = BY_PLACE[spot.type][spot.water];
+  const usual = usualIn(spot);
   if (spot.type === 'reef') return [...new Set(usual)];
 
   const isGrassy = spot.grass_pct >= GRASSY_PCT || spot.grass_likely;
@@ -64,7 +89,7 @@ export const speciesOf = (spot) => {
   const codes = [
     isDeepGrass && ['trout'],
     usual.slice(0, 2),
-    isGrassy && ['trout', 'redfish'],
+    (isGrassy || spot.shape === 'key') && ['redfish', 'trout'],
     usual,
     spot.oyster_acres >= OYSTER_BAR_ACRES && ['redfish', 'sheepshead', 'black_drum'],
     spot.mangroves && ['snook', 'redfish', 'mangrove_snapper'],

@@ -12,6 +12,14 @@ const SLIVER_M = 16;
 /** The land that a key's position is on, or just off. */
 export const islandOf = (sea, place) => sea.islandNear(cellAt(toPoint(place)), KEY_SNAP_M);
 
+export const smallIslandAt = (sea, place) => {
+  const island = islandOf(sea, place);
+  if (!island || perimeterM(island[0]) > LONGEST_KEY_SHORE_M) {
+    throw new Refusal('The coast has no small island here');
+  }
+  return island;
+};
+
 // Only a creek's mouth and a park's bank run into narrow water; that keeps the rest out of canals.
 const mayHold = (board, cell, { shape }) =>
   board.isFree(cell) && (shape === 'mouth' || shape === 'bank' || board.sea.isWide(cell));
@@ -22,11 +30,7 @@ export const stripSeeds = (board, place) => {
   const seedAt = (cell) => ({ cell, limitM: place.length_m / 2, owner: place });
   if (place.shape !== 'key') return [seedAt(snap(place, 'free shore', isOwnShore))];
 
-  const island = islandOf(board.sea, place);
-  if (!island || perimeterM(island[0]) > LONGEST_KEY_SHORE_M) {
-    throw new Refusal('The coast has no small island here');
-  }
-  return cellsIn(grow(island, 1.5 * CELL_M))
+  return cellsIn(grow(smallIslandAt(board.sea, place), 1.5 * CELL_M))
     .filter(isOwnShore)
     .map(seedAt);
 };

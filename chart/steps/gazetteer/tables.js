@@ -1,5 +1,5 @@
 import { readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { parse } from 'csv-parse/sync';
 import { stringify } from 'csv-stringify/sync';
@@ -13,8 +13,14 @@ export const isBlank = (value) => value === null || value === undefined || value
 
 export const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
 
-export const readCsv = (file) =>
-  parse(readFileSync(file), { columns: true, bom: true, trim: true, skip_empty_lines: true });
+export const readCsv = (file) => {
+  const text = readFileSync(file);
+  try {
+    return parse(text, { columns: true, bom: true, trim: true, skip_empty_lines: true });
+  } catch (error) {
+    throw new Refusal(`${basename(file)}: ${error.message}`);
+  }
+};
 
 const readTable = (folder, [file, columns]) => {
   const schema = z.object(columns);

@@ -19,7 +19,7 @@ const LEAST_MANGROVES_M2 = 2000;
 const LIKELY_GRASS_SHARE = 0.2;
 const LEAST_SOUNDED_SHARE = 0.5;
 const BESIDE_M = 100;
-const INSIDE_SHARE = 0.25;
+const INSIDE_SHARE = 0.2;
 
 /** The water that is fished from a spot: its outline, or a cast around a pier or jetty. */
 const groundOf = (cut) => cut.shape ?? around([cut.anchor], CAST_M);
@@ -81,7 +81,8 @@ export const createClosureFinder = (sources, closedWaters, closedOutlines) => {
   });
 
   return (cut) => {
-    const ground = groundOf(cut);
+    // With its holes filled, since a closure may be little more than the key that a spot surrounds.
+    const ground = merge([groundOf(cut).filter((ring) => areaM2([ring]) > 0)]);
     const near = areas.filter(
       ({ box, surroundings }) =>
         boxesMeet(box, boxOf(ground)) && overlap(ground, surroundings).length > 0,

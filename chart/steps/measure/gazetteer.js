@@ -1,59 +1,48 @@
 import { cutClosedWaters } from '../cut/closedWaters.js';
-import { createBoard } from '../cut/board.js';
-import { createCutter } from '../cut/outlines.js';
+import { OPEN_FLAT_SHAPES } from '../cut/flats.js';
 import { unlessRefused } from '../gazetteer/refusal.js';
 import { byId, isBlank } from '../gazetteer/tables.js';
-import { areaM2 } from '../water/shapes.js';
 import { findAccess, proposeBanks, readEntrances } from './access.js';
 import { createClosureFinder, measureCover } from './cover.js';
 import { createDraft } from './draft.js';
-import { UNNAMED, nameFlats } from './flatNames.js';
+import { nameFlats } from './flatNames.js';
 import { FLAT_LENGTH_M, fitFlat, proposeFlats } from './flats.js';
 import { divideKeys } from './keys.js';
 import { readLaunches } from './launches.js';
 import { proposeNamedPlaces } from './names.js';
-import { mergeRows } from './records.js';
+import { mergeRows, northToSouth } from './records.js';
 import { proposeReefs, readReefs } from './reefs.js';
 import { withSize } from './sizes.js';
 import { proposeBridges, proposeJetties, proposePiers, readStatuses } from './structures.js';
 import { loadSurveys } from './surveys.js';
-
-const DEEPEST_BARE_FLAT_FT = 8;
-const LEAST_GRASS_PCT = 10;
-const SMALLEST_M2 = {
-  grass: 100_000,
-  shoal: 100_000,
-  shore: 30_000,
-  bay: 12_000,
-  mouth: 8000,
-  bank: 8000,
-};
+import { cutUntilSettled } from './trial.js';
 
 // These are worded by people, so it is no news that they differ from the source.
 const REWORDED_COLUMNS = ['name', 'note', 'hours', 'operator'];
 
-const isOpenFlat = ({ shape }) => shape === 'grass' || shape === 'shoal';
+const isOpenFlat = ({ shape }) => OPEN_FLAT_SHAPES.includes(shape);
 
-// The build cuts in the table's order, so the trial cuts here must be in that order too.
-const northToSouth = (rows) => rows.toSorted((a, b) => b.lat - a.lat || a.lon - b.lon);
-
-const whyNoSpot = (sea, surveys, place, cut) => {
-  if (cut.shape && areaM2(cut.shape) < SMALLEST_M2[place.shape])
-    return 'Too little water of its own';
-  if (place.name === UNNAMED) return 'No landmark is near enough to name it';
-  if (place.shape !== 'bay') return false;
-  const { depth_ft: depthFt, grass_pct: grassPct } = measureCover(sea, surveys, place, cut);
-  return (
-    depthFt > DEEPEST_BARE_FLAT_FT && grassPct < LEAST_GRASS_PCT && `${depthFt} ft deep, so no flat`
+const sizePlaces = ({ sea, draft }) => {
+  draft.places = draft.places.flatMap((place) =>
+    unlessRefused(
+      () => withSize(sea, place),
+      (why) => (draft.reject(place, why) ? [] : place),
+    ),
   );
 };
 
-const addFlats = ({ sea, surveys, draft }, cutter, labels) => {
+const addFlats = (context, labels) => {
+  const { sea, surveys, draft } = context;
+  const cutter = cutUntilSettled(context, (trial, places) => {
+    trial.cutNamedWater(places);
+    return trial;
+  });
   const settled = [
     ...draft.places.filter(isOpenFlat),
     ...draft.leftOut().filter(({ record }) => record.startsWith('grass:')),
   ];
-  draft.add(proposeFlats(cutter.board, surveys, settled));
+  draft.add(proposeFlats(cutter.water, surveys, settled));
+
   const unfitted = byId(
     draft.places.filter((place) => isOpenFlat(place) && isBlank(place.reach_m)),
   );
@@ -76,24 +65,8 @@ const addFlats = ({ sea, surveys, draft }, cutter, labels) => {
   }));
 };
 
-/** Cuts the draft over and over, until no new place fails. */
-const settle = (context, cut) => {
-  const { sea, surveys, draft, closedOutlines } = context;
-  const cutter = createCutter(sea, closedOutlines);
-  draft.places = northToSouth(draft.places);
-  cut(cutter, draft.places);
-  const misfits = [...cutter.cuts].map(([place, outline]) => [
-    place,
-    whyNoSpot(sea, surveys, place, outline),
-  ]);
-  const rejected = [...cutter.refusals, ...misfits].filter(
-    ([place, why]) => why && draft.reject(place, why),
-  );
-  return rejected.length > 0 ? settle(context, cut) : cutter;
-};
-
 /** Every place that the inventories name, before any is sized or cut. */
-export const proposePlaces = (sea, sources, reefs) => {
+const proposePlaces = (sea, sources, reefs) => {
   const jetties = proposeJetties(sources);
   return [
     ...divideKeys(sea, proposeNamedPlaces(sources)),
@@ -124,27 +97,17 @@ export const measureGazetteer = (sea, sources, gazetteer, report) => {
   report('Sizing named places');
   draft.add(proposePlaces(sea, sources, reefs));
   draft.add(proposeBanks(sea, entrances, draft.places));
-  const openSea = createBoard(sea);
-  draft.places = draft.places.flatMap((place) =>
-    unlessRefused(
-      () => withSize(openSea, place),
-      (why) => (draft.reject(place, why) ? [] : place),
-    ),
-  );
+  sizePlaces(context);
 
   report('Fitting open flats to the grass');
-  addFlats(
-    context,
-    settle(context, (cutter, places) => cutter.cutNamedWater(places)),
-    gazetteer.labels,
-  );
+  addFlats(context, gazetteer.labels);
   draft.tellNamesApart();
 
   report('Measuring each spot');
-  const { cuts } = settle(context, (cutter, places) => {
+  const cuts = cutUntilSettled(context, (cutter, places) => {
     cutter.cutNamedWater(places);
     cutter.cutFlats(places);
-    cutter.cutStructures(places);
+    return cutter.cutStructures(places);
   });
   const spots = draft.places
     .filter((place) => cuts.has(place))

@@ -26,3 +26,5 @@ export const mergeRows = (kept, found, onDifference = () => {}) => {
   });
   return [...filled, ...found.filter(({ id }) => !keptById.has(id))];
 };
+
+export const northToSouth = (rows) => rows.toSorted((a, b) => b.lat - a.lat || a.lon - b.lon);

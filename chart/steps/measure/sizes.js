@@ -54,7 +54,7 @@ const followChannel = (sea, start, turnDeg) => {
   return crossings;
 };
 
-const sizePass = ({ sea }, place) => {
+const sizePass = (sea, place) => {
   const crossingAt = (cell) => narrowestCrossing(sea, centreOf(cell), range(0, 180, 10));
   const isBetweenShores = (cell) =>
     sea.isWater(cell) && !sea.isShore(cell) && crossingAt(cell).widthM < WIDEST_PASS_M;
@@ -81,13 +81,13 @@ const middleOfBasin = (sea, start) => {
   return greatest(reachable(start, CLIMB_M / 2, sea.isWater), sea.clearanceM);
 };
 
-const sizeBay = ({ sea }, place) => {
+const sizeBay = (sea, place) => {
   const middle = middleOfBasin(sea, snap(place, 'water', sea.isWater, STRIP_M));
   const reachM = toTens(clamp(3.5 * sea.clearanceM(middle) + 400, 500, 2200));
   return { ...toPosition(centreOf(middle)), reach_m: [reachM] };
 };
 
-const sizeKey = ({ sea }, place) => {
+const sizeKey = (sea, place) => {
   const island = islandOf(sea, place);
   if (!island) throw new Refusal('The coast has no small island here');
   const isGroup = /(Keys|Islands|Rocks)$/.test(place.name);
@@ -97,7 +97,7 @@ const sizeKey = ({ sea }, place) => {
   };
 };
 
-const sizeShore = ({ sea }, place) => {
+const sizeShore = (sea, place) => {
   const isBeach = facesGulf(sea, centreOf(snap(place, 'open water', sea.isWide)), place.type);
   return { length_m: isBeach ? STRETCH_M : 1600, reach_m: [STRIP_M] };
 };
@@ -113,6 +113,14 @@ const SIZES = {
   reef: () => ({ reach_m: [110] }),
 };
 
-/** A place with the figures that size it. One that has a reach already is left as it is. */
-export const withSize = (board, place) =>
-  place.reach_m.length > 0 ? place : { ...place, ...SIZES[place.shape]?.(board, place) };
+/** Measures a place whose reach is blank. A pass or a bay also moves to the middle of its water. */
+export const withSize = (sea, place) => {
+  if (place.reach_m.length > 0) return place;
+  const size = SIZES[place.shape]?.(sea, place) ?? {};
+  return {
+    ...place,
+    ...size,
+    length_m: place.length_m ?? size.length_m,
+    line: place.line ?? size.line,
+  };
+};

@@ -81,7 +81,8 @@ const measureClearance = (islands) => {
     let least = clearance[cell];
     if (least === LAND) return;
     for (let i = 0; i < CHAMFER_STEPS.length; i++) {
-      least = Math.min(least, clearance[cell - direction * CHAMFER_STEPS[i]] + CHAMFER_M[i]);
+      const byNeighbour = clearance[cell - direction * CHAMFER_STEPS[i]] + CHAMFER_M[i];
+      if (byNeighbour < least) least = byNeighbour;
     }
     clearance[cell] = least;
   };
