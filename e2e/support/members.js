@@ -1,4 +1,5 @@
 import { createMember } from '@grassline/dev/logins.js';
+import { expect } from '@playwright/test';
 import { openApp } from './app.js';
 
 /** Signs the page in once, so that a sign-out still holds after a reload. */
@@ -28,3 +29,18 @@ export const openAsMember = async (page, stack, { plan, path, preferences, membe
   await openApp(page, path, { region: angler.user.region, ...preferences });
   return angler;
 };
+
+export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+
+/** Fills in Create account or Sign in, whichever is showing, with the keyboard alone. */
+export const submitLogin = async (page, { email, password }) => {
+  await field(page, 'Email').fill(email);
+  await page.keyboard.press('Enter');
+  await expect(field(page, 'Password')).toBeFocused();
+  await field(page, 'Password').fill(password);
+  await page.keyboard.press('Enter');
+};
+
+/** What the app sees when the user comes back to it. */
+export const returnToApp = (page) =>
+  page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));

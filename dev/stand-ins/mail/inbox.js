@@ -7,7 +7,8 @@ const article = ({ to, subject, date, html }) => `
   <article>
     <h2>${escapeHtml(subject)}</h2>
     <p>To ${escapeHtml(to)}, ${new Date(date).toLocaleString()}</p>
-    <iframe title="${escapeHtml(subject)}" sandbox="allow-popups allow-popups-to-escape-sandbox"
+    <iframe title="${escapeHtml(subject)}"
+      sandbox="allow-same-origin allow-popups allow-popups-to-escape-sandbox"
       srcdoc="${escapeHtml(`${html}<base target="_blank">`)}"></iframe>
   </article>`;
 
