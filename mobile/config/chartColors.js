@@ -38,7 +38,10 @@ export const CHART_COLORS = {
 export const MARK_SYMBOLS = {
   closed: { fill: '#B0186B', glyph: 'm-4.5 -0.6h9v1.2h-9z' },
   reef: { fill: '#5A4632', glyph: 'm-5 3l3 -7l2.5 5l1.7 -2.5l2.8 4.5z' },
-  paddle: { fill: '#0B7285', glyph: 'm-6 0q6 -4.5 12 0q-6 4.5 -12 0zm3 4.5l6 -9' },
+  paddle: {
+    fill: '#0B7285',
+    glyph: 'm-4 -4l6 6l2 0.4l0.4 2l-2 -0.4l-0.4 -2m2 -6l-6 6l-2 0.4l-0.4 2l2 -0.4l0.4 -2',
+  },
   ramp: { fill: '#2D3748', glyph: 'm-5 0h10l-2.5 3.5h-6.5zm2.5 0v-3h3l1.5 3' },
   station: { fill: '#0077B6', glyph: 'm-5 0q2.5 -6.5 5 0q2.5 6.5 5 0' },
   catch: { fill: '#5B3FC4', glyph: 'm5.2 0q-4 -6.5 -10 2.5v-5q6 9 10 2.5z' },

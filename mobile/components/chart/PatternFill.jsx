@@ -2,6 +2,9 @@ import { useId } from 'react';
 import { ClipPath, Defs, Path, Pattern, Rect } from 'react-native-svg';
 import { useChartColors } from './useChartColors.js';
 
+// Just enough to show the shape of a bed that is smaller than its pattern.
+const WASH_OPACITY = 0.07;
+
 const tuftAt = (x, y) => `M${x} ${y}v-4M${x - 1} ${y}l-1.4 -3M${x + 1} ${y}l1.4 -3`;
 
 const PATTERNS = {
@@ -30,9 +33,11 @@ const PatternFill = ({ pattern, d, transform, area }) => {
     <>
       <Defs>
         <Pattern id={`motif${id}`} width={sidePt} height={sidePt} patternUnits="userSpaceOnUse">
+          <Rect width={sidePt} height={sidePt} fill={colors[tone]} fillOpacity={WASH_OPACITY} />
           {tone === 'grass' && (
             <Path
               d={motif}
+              fill="none"
               stroke={colors.grassHalo}
               strokeOpacity={0.45}
               strokeWidth={2.2}
@@ -41,6 +46,7 @@ const PatternFill = ({ pattern, d, transform, area }) => {
           )}
           <Path
             d={motif}
+            fill="none"
             stroke={colors[tone]}
             strokeOpacity={opacity}
             strokeWidth={0.9}

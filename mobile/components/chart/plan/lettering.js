@@ -21,7 +21,7 @@ const MOST_TRIED_SPOT_NAMES = 150;
 
 // How far out each kind is still shown.
 const RANK_REACH_M_PER_PT = { 1: Infinity, 2: 100, 3: 45 };
-const SPOT_NAME_REACH_M_PER_PT = 20;
+const SPOT_NAME_REACH_M_PER_PT = 22;
 const CLOSED_MARK_REACH_M_PER_PT = 60;
 const PACKED_MARKS_REACH_M_PER_PT = 60;
 const SIDESTEP_REACH_M_PER_PT = 6;

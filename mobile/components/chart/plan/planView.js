@@ -50,6 +50,10 @@ const joinedTilesIn = (tileSet, frame) =>
     .map(({ d }) => d)
     .join('');
 
+/** A pattern has no sharp edge, so half the usual detail is enough. */
+const planGrass = (tileSet, { box, camera }) =>
+  tileSet ? joinedTilesIn(tileSet, { box, level: detailLevelAt(2 * camera.mPerPt) }) : '';
+
 const diamondAt = (x, y, r) => `M${x - r} ${y}l${r} ${r} ${r} ${-r} ${-r} ${-r}z`;
 
 /** Surveyed outlines when close enough to see them, and otherwise diamonds sized by acres. */
@@ -132,8 +136,8 @@ export const planView = (content, { camera, size, marginPt = 0, insets = NO_INSE
     outerFringe: tilesIn(coast.outerFringe, frame),
     innerFringe: tilesIn(coast.innerFringe, frame),
     land: tilesIn(coast.land, frame),
-    continuousGrass: seagrass ? joinedTilesIn(seagrass.continuousGrass, frame) : '',
-    patchyGrass: seagrass ? joinedTilesIn(seagrass.patchyGrass, frame) : '',
+    continuousGrass: planGrass(seagrass?.continuousGrass, frame),
+    patchyGrass: planGrass(seagrass?.patchyGrass, frame),
     oysters: oysters ? planOysters(oysters, frame) : '',
     closedWater: planClosedWater(closedWaters, frame),
   };
