@@ -41,6 +41,11 @@ describe('a catch form', () => {
     ).toMatchObject(own);
   });
 
+  test('keeps the spot of "Log catch here" when a photo has no place', () => {
+    const here = placed(PASS, 'spot');
+    expect(withPhoto({ ...atHome, ...here }, 'a', { ...TAGS, position: null })).toMatchObject(here);
+  });
+
   test('stops crediting photo ID once the photo is another', () => {
     const named = { ...atHome, species: 'redfish', species_source: 'ai', ai_confidence: 0.9 };
     expect(withPhoto(named, 'b')).toMatchObject({

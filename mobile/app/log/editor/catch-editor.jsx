@@ -8,13 +8,14 @@ import BoundField from '../../../components/ui/BoundField.jsx';
 import Card from '../../../components/ui/Card.jsx';
 import Segments from '../../../components/ui/Segments.jsx';
 import { useRecordForm } from '../../../hooks/useRecordForm.js';
+import { tick } from '../../../services/device/haptics.js';
 import { selectDraftFields } from '../../../store/catchDrafts.js';
 import { selectToday } from '../../../store/lifecycle.js';
 import { selectCatches, selectRecord } from '../../../store/logbook/index.js';
 import FormPart from '../form-part.jsx';
 import RecordForm from '../record-form.jsx';
 import RecordGate from '../record-gate.jsx';
-import { isTouchedBy, newCatchValues, savedCatchValues } from './catchValues.js';
+import { isTouchedBy, newCatchValues, resumedFields, savedCatchValues } from './catchValues.js';
 import MomentCard from './moment-card.jsx';
 import OutingCard from './outing-card.jsx';
 import PhotoPart from './photo-part.jsx';
@@ -35,7 +36,7 @@ const openingOf = (state, params, original) => {
   return {
     like,
     startingValues: original ? savedCatchValues(original) : newCatchValues(Date.now(), like),
-    draftFields: selectDraftFields(state, params),
+    draftFields: resumedFields(selectDraftFields(state, params)),
   };
 };
 
@@ -58,6 +59,7 @@ const CatchForm = ({ params, original, onStartOver }) => {
 
   // A back-dated catch lands out of sight down the list, so its page shows that it was saved.
   const afterSave = async ({ id }) => {
+    tick();
     await dropDraft();
     const isBuried = !original && selectCatches(store.getState())[0].id !== id;
     return isBuried ? StackActions.replace('CatchDetail', { catchId: id }) : undefined;

@@ -50,6 +50,10 @@ export const savedCatchValues = (fish) => ({
   place_source: 'angler',
 });
 
+/** A draft may be finished miles from the fish, so one that never got its fix asks for a pin. */
+export const resumedFields = (fields) =>
+  fields?.place_source === 'locating' ? { ...fields, place_source: 'unavailable' } : fields;
+
 /** Whether the angler made any of these changes. A position that came by itself is no loss. */
 export const isTouchedBy = ({ lat, lon, place_source: _, ...others }, values) =>
   Object.keys(others).length > 0 ||

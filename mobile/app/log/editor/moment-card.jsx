@@ -80,7 +80,7 @@ const MomentCard = ({ form, findPhone }) => {
         <SelectField
           label="Place"
           icon="location-outline"
-          value={position ? nameOf(position) : 'Pin it on the chart'}
+          value={position ? nameOf(position) : 'No pin yet'}
           detail={SOURCES[placeSource]}
           error={problems.lat}
           onPress={() => setIsPinning(true)}

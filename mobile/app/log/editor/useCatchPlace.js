@@ -1,7 +1,11 @@
+import { delay } from 'es-toolkit';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { coastAtlas } from '../../../services/atlases.js';
 import { locate } from '../../../services/device/location.js';
 import { placed } from './catchValues.js';
+
+// A browser's permission prompt can be left open for ever.
+const SAVE_PATIENCE_MS = 16_000;
 
 /**
  * Finds a position whenever the form's `place_source` is `locating`, and drops an answer that
@@ -11,7 +15,7 @@ import { placed } from './catchValues.js';
  * @returns {{ placeFound: () => Promise<void>, findPhone: () => void }}
  */
 export const useCatchPlace = ({ values, getValues, change }, { spotId, like }) => {
-  const search = useRef(null);
+  const endWait = useRef(null);
   const wasAskedFor = useRef(false);
   const isLocating = values.place_source === 'locating';
 
@@ -35,15 +39,20 @@ export const useCatchPlace = ({ values, getValues, change }, { spotId, like }) =
       replace('locating', like && !isAsked ? placed(like, 'previous') : { place_source: problem });
   };
 
-  const startSearch = useEffectEvent(() => {
-    search.current = spotId && !wasAskedFor.current ? placeAtSpot() : placeAtPhone();
-  });
+  const startSearch = useEffectEvent(() =>
+    spotId && !wasAskedFor.current ? placeAtSpot() : placeAtPhone(),
+  );
   useEffect(() => {
     if (isLocating) startSearch();
+    else endWait.current?.();
   }, [isLocating]);
 
+  const searchEnded = () => new Promise((resolve) => (endWait.current = resolve));
+
   return {
-    placeFound: async () => getValues('place_source') === 'locating' && search.current,
+    placeFound: async () =>
+      getValues('place_source') === 'locating' &&
+      Promise.race([searchEnded(), delay(SAVE_PATIENCE_MS)]),
     findPhone: () => {
       wasAskedFor.current = true;
       change({ place_source: 'locating' });
