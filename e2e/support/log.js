@@ -42,7 +42,7 @@ export const selectField = (page, label) =>
   page.getByRole('button', { name: new RegExp(`^${label}: `) });
 
 export const catchRows = (page, species) =>
-  page.getByRole('button', { name: new RegExp(`^(Photo )?${species} `) });
+  page.getByRole('button', { name: new RegExp(`^(Photo )?(Personal best )?${species} `) });
 
 /** Takes away the signal, while the app's own files still load. Returns the way to restore it. */
 export const cutOffApi = async (page) => {

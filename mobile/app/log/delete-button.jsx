@@ -10,14 +10,18 @@ import { KINDS } from './kinds.js';
 const DeleteButton = ({ kind, id, onDeleted }) => {
   const dispatch = useDispatch();
   const [isAsking, setIsAsking] = useState(false);
+  const [isDeleting, setIsDeleting] = useState(false);
   const [failure, setFailure] = useState(null);
   const { noun, deletion } = KINDS[kind];
 
-  const remove = () =>
-    dispatch(deleteRecord({ kind, id })).then(() => {
+  const remove = async () => {
+    setIsDeleting(true);
+    await dispatch(deleteRecord({ kind, id })).then(() => {
       setIsAsking(false);
       onDeleted();
     }, setFailure);
+    setIsDeleting(false);
+  };
 
   return (
     <>
@@ -26,7 +30,7 @@ const DeleteButton = ({ kind, id, onDeleted }) => {
         isOpen={isAsking}
         title={`Delete this ${noun}?`}
         text={`${deletion} This cannot be undone.`}
-        confirm={{ variant: 'danger', label: 'Delete', onPress: remove }}
+        confirm={{ variant: 'danger', label: 'Delete', isBusy: isDeleting, onPress: remove }}
         onClose={() => setIsAsking(false)}
       >
         {failure && <Notice kind="error" text={failure.message} />}

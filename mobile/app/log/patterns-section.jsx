@@ -52,7 +52,7 @@ const Tallies = ({ catches }) => {
       <TallyCard
         title="By hour"
         tally={hour}
-        phraseOf={(start) => `between ${hourName(start)} and ${hourName(start + 1)}`}
+        phraseOf={(start) => `in the ${hourName(start)} hour`}
       >
         <HourColumns tally={hour} />
       </TallyCard>

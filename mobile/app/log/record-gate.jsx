@@ -5,7 +5,6 @@ import EmptyState from '../../components/ui/EmptyState.jsx';
 import Page from '../../components/ui/Page.jsx';
 import TapButton from '../../components/ui/TapButton.jsx';
 import { selectLogStatus, selectRecord, selectSyncState } from '../../store/logbook/index.js';
-import { selectUserId } from '../../store/session/index.js';
 import { KINDS, openLog } from './kinds.js';
 import UnreadLog from './unread-log.jsx';
 
@@ -28,39 +27,6 @@ const Missing = ({ kind }) => {
   );
 };
 
-const SignedOut = () => {
-  const navigation = useNavigation();
-  return (
-    <EmptyState
-      icon="person-outline"
-      title="Your log needs an account"
-      hint="It is free, and your catches stay private."
-    >
-      <TapButton
-        label="Create account or sign in"
-        onPress={() => navigation.navigate('CreateAccount')}
-      />
-    </EmptyState>
-  );
-};
-
-const Gate = ({ isMember, kind, id, isForm = false, children }) => {
-  const navigation = useNavigation();
-  const record = useSelector((state) => (id ? selectRecord(state, kind, id) : null));
-  const isLoaded = useSelector((state) => selectLogStatus(state) === 'loaded');
-  const isReady = isMember && isLoaded && (!id || record !== null);
-  const [held, setHeld] = useState(null);
-  if (isForm && isReady && !held) setHeld({ record });
-
-  if (held) return children(held.record);
-  if (isReady) return children(record);
-  return (
-    <Page title="Log" onBack={navigation.goBack}>
-      {isMember ? <Missing kind={kind} /> : <SignedOut />}
-    </Page>
-  );
-};
-
 /**
  * Shows a screen once its record is at hand, and otherwise says why it is not.
  *
@@ -71,9 +37,21 @@ const Gate = ({ isMember, kind, id, isForm = false, children }) => {
  *   happens to the log can take away what has been typed
  * @param {(record: object | null) => React.ReactNode} props.children
  */
-const RecordGate = (props) => {
-  const userId = useSelector(selectUserId);
-  return <Gate key={`${userId}/${props.id}`} isMember={userId !== null} {...props} />;
+const RecordGate = ({ kind, id, isForm = false, children }) => {
+  const navigation = useNavigation();
+  const record = useSelector((state) => (id ? selectRecord(state, kind, id) : null));
+  const isLoaded = useSelector((state) => selectLogStatus(state) === 'loaded');
+  const isReady = isLoaded && (!id || record !== null);
+  const [held, setHeld] = useState(null);
+  if (isForm && isReady && !held) setHeld({ record });
+
+  if (held) return children(held.record);
+  if (isReady) return children(record);
+  return (
+    <Page title="Log" onBack={navigation.goBack}>
+      <Missing kind={kind} />
+    </Page>
+  );
 };
 
 export default RecordGate;

@@ -10,6 +10,8 @@ const RecordList = (props) => {
   return (
     <FlatList
       initialNumToRender={7}
+      maxToRenderPerBatch={3}
+      updateCellsBatchingPeriod={16}
       windowSize={7}
       refreshing={false}
       onRefresh={() => dispatch(syncNow())}

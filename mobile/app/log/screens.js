@@ -1,3 +1,4 @@
+import { forMembers } from '../account/members-only.jsx';
 import CatchDetail from './catches/catch-detail.jsx';
 import CatchEditor from './editor/catch-editor.jsx';
 import BoatEditor from './tackle/boat-editor.jsx';
@@ -12,4 +13,4 @@ export const LOG_SCREENS = [
   { name: 'TripDetail', path: 'trip/:tripId', title: 'Trip', component: TripDetail },
   { name: 'BoatEditor', path: 'boat-editor', title: 'Boat', component: BoatEditor },
   { name: 'GearEditor', path: 'gear-editor', title: 'Gear', component: GearEditor },
-];
+].map(forMembers);

@@ -45,7 +45,7 @@ const SyncChip = () => {
       >
         <Type>
           {unsent > 0
-            ? `This phone holds ${countOf(unsent, 'change')} that your account has not got yet. Sync carries on by itself whenever there is signal.`
+            ? `Saved on this phone, still to send: ${countOf(unsent, 'change')}. Grassline keeps trying whenever there is signal.`
             : 'Everything that you logged on this phone has reached your account.'}
         </Type>
         {message && <Notice kind="warning" text={message} />}

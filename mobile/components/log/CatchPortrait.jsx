@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, SPACE } from '../../config/theme.js';
 import { themedStyles } from '../../hooks/useTheme.js';
+import Seagrass from '../art/Seagrass.jsx';
 import ChipRow from '../ui/ChipRow.jsx';
 import IconButton from '../ui/IconButton.jsx';
 import Overlay from '../ui/Overlay.jsx';
@@ -49,7 +50,9 @@ const CatchPortrait = ({ fish, photoUri, when, isBest }) => {
           species={fish.species}
           widthPt={290}
           style={[styles.drawing, fish.photo_name && styles.photo]}
-        />
+        >
+          <Seagrass />
+        </FishPlate>
       )}
       <View style={styles.caption}>
         <View style={styles.headline}>
@@ -81,7 +84,7 @@ const CatchPortrait = ({ fish, photoUri, when, isBest }) => {
 const useStyles = themedStyles((colors) => ({
   portrait: { backgroundColor: colors.surface },
   photo: { height: 280 },
-  drawing: { height: 180, borderRadius: 0 },
+  drawing: { height: 200, paddingBottom: 40, borderRadius: 0 },
   enlarged: { flex: 1, alignItems: 'flex-end' },
   close: { margin: SPACE.lg },
   caption: { ...COLUMN, gap: SPACE.xs, padding: SPACE.lg },

@@ -1,7 +1,8 @@
 import { speciesName } from '@grassline/rules/species';
 import { Image } from 'expo-image';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { SPACE } from '../../config/theme.js';
+import { RADIUS, SPACE } from '../../config/theme.js';
+import { themedStyles } from '../../hooks/useTheme.js';
 import Icon from '../ui/Icon.jsx';
 import Tappable from '../ui/Tappable.jsx';
 import Type from '../ui/Type.jsx';
@@ -9,10 +10,10 @@ import ConditionsLine from './ConditionsLine.jsx';
 import FishPlate from './FishPlate.jsx';
 import { formatInches } from './logWords.js';
 
-const NARROW_PT = 360;
+const NARROW_PT = 375;
 
-const Mark = ({ icon, label, tone }) => (
-  <View role="img" aria-label={label}>
+const Mark = ({ icon, label, tone, style }) => (
+  <View role="img" aria-label={label} style={style}>
     <Icon name={icon} size={16} tone={tone} />
   </View>
 );
@@ -28,12 +29,16 @@ const Mark = ({ icon, label, tone }) => (
  * @param {boolean} [props.isBest] - the angler's longest of its species
  */
 const CatchSummary = ({ fish, photoUri, when, where, isBest = false, style, onPress }) => {
-  const fishPt = useWindowDimensions().width < NARROW_PT ? 68 : 96;
+  const styles = useStyles();
+  const isNarrow = useWindowDimensions().width < NARROW_PT;
   return (
     <Tappable onPress={onPress} style={[styles.summary, style]}>
-      <FishPlate species={fish.species} widthPt={fishPt}>
+      <FishPlate species={fish.species} widthPt={isNarrow ? 68 : 96}>
         {photoUri && (
           <Image source={photoUri} accessibilityLabel="Photo" style={StyleSheet.absoluteFill} />
+        )}
+        {isBest && (
+          <Mark icon="trophy" label="Personal best" tone="warning" style={styles.trophy} />
         )}
       </FishPlate>
       <View style={styles.words}>
@@ -41,7 +46,6 @@ const CatchSummary = ({ fish, photoUri, when, where, isBest = false, style, onPr
           <Type variant="cardTitle" numberOfLines={1} style={styles.fill}>
             {speciesName(fish.species)}
           </Type>
-          {isBest && <Mark icon="trophy" label="Personal best" tone="warningEdge" />}
           {Boolean(fish.length_in) && (
             <Type variant="strong" tone="link">
               {formatInches(fish.length_in)}
@@ -66,17 +70,25 @@ const CatchSummary = ({ fish, photoUri, when, where, isBest = false, style, onPr
             <Mark icon="cloud-upload-outline" label="Waiting to sync" tone="muted" />
           )}
         </View>
-        <ConditionsLine fish={fish} />
+        <ConditionsLine fish={fish} isNarrow={isNarrow} />
       </View>
     </Tappable>
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles((colors) => ({
   summary: { flexDirection: 'row', gap: SPACE.md },
   words: { flex: 1, justifyContent: 'center' },
   line: { flexDirection: 'row', alignItems: 'center', gap: SPACE.xs },
   fill: { flex: 1 },
-});
+  trophy: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    padding: SPACE.xs,
+    borderBottomRightRadius: RADIUS.control,
+    backgroundColor: colors.warningGround,
+  },
+}));
 
 export default CatchSummary;

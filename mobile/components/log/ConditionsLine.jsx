@@ -14,6 +14,9 @@ const TAGS = {
   failed: { label: 'Conditions failed', icon: 'refresh', tone: 'warning' },
 };
 
+const shortened = (moonName) =>
+  moonName.replace(/ (moon|crescent|gibbous)/, '').replace('quarter', 'qtr');
+
 const Reading = ({ label, text, style, children }) => (
   <View role="img" aria-label={label} style={[styles.reading, style]}>
     {children}
@@ -23,7 +26,7 @@ const Reading = ({ label, text, style, children }) => (
   </View>
 );
 
-const Readings = ({ conditions }) => {
+const Readings = ({ conditions, isNarrow }) => {
   const { tide_ft: tideFt, tide_phase: phase, moon_phase: moonPhase } = conditions;
   const wind = conditions.wind_mph === null ? 'not recorded' : formatWind(conditions);
   const moon = moonPhaseName(moonPhase);
@@ -40,7 +43,7 @@ const Readings = ({ conditions }) => {
       <Reading label={`Wind ${wind}`} text={wind}>
         <Icon name="flag-outline" size={13} tone="link" />
       </Reading>
-      <Reading label={moon} text={moon.split(' ')[0]} style={styles.givesWay}>
+      <Reading label={moon} text={!isNarrow && shortened(moon)} style={styles.givesWay}>
         <View>
           <MoonDisc phase={moonPhase} sizePt={13} />
         </View>
@@ -50,11 +53,11 @@ const Readings = ({ conditions }) => {
 };
 
 /** A catch's tide, wind and moon on one line, or why they are missing. */
-const ConditionsLine = ({ fish }) => {
+const ConditionsLine = ({ fish, isNarrow }) => {
   const tag = TAGS[fish.problems ? 'rejected' : fish.conditions_status];
   return (
     <View style={styles.line}>
-      {tag ? <Tag {...tag} /> : <Readings conditions={fish.conditions} />}
+      {tag ? <Tag {...tag} /> : <Readings conditions={fish.conditions} isNarrow={isNarrow} />}
     </View>
   );
 };

@@ -5,7 +5,7 @@ import { SchemeContext } from '../../hooks/useTheme.js';
 import FishArt from '../art/FishArt.jsx';
 
 // Lighter than the chart's water at night, or a cobia would vanish into it.
-const WATER = { light: '#D6EDF7', dark: '#35627C' };
+const WATER = { light: '#D6EDF7', dark: '#3D6E89' };
 
 /**
  * A species on a patch of water. Its children lie over it.

@@ -10,10 +10,11 @@ import { describeWhen } from './logWords.js';
  * @param {object} props
  * @param {string | null} props.time - ISO
  * @param {string} [props.blankText] - stands for a null time
+ * @param {number} [props.suggestedMs] - where the choice starts from a null time
  * @param {string} props.today
  * @param {(time: string) => void} props.onChange
  */
-const MomentField = ({ label, time, blankText, today, onChange, ...field }) => {
+const MomentField = ({ label, time, blankText, suggestedMs, today, onChange, ...field }) => {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -27,7 +28,8 @@ const MomentField = ({ label, time, blankText, today, onChange, ...field }) => {
       {isOpen && (
         <DateTimeSheet
           title={label}
-          startingMs={time && Date.parse(time)}
+          chosenMs={time && Date.parse(time)}
+          suggestedMs={suggestedMs}
           onPick={(atMs) => onChange(toIso(atMs))}
           onClose={() => setIsOpen(false)}
         />

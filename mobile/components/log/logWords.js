@@ -36,9 +36,9 @@ export const tripHours = (trip, today) => {
     : `${start} – ${describeWhen(trip.ended_at, today)}`;
 };
 
-/** `6 AM`, for an hour of the day from 0 to 24. */
+/** `6 AM`, for an hour of the day from 0 to 23. */
 export const hourName = (hour) =>
-  ({ 0: 'Midnight', 12: 'Noon' })[hour % 24] ?? `${hour % 12} ${hour < 12 ? 'AM' : 'PM'}`;
+  ({ 0: 'Midnight', 12: 'Noon' })[hour] ?? `${hour % 12} ${hour < 12 ? 'AM' : 'PM'}`;
 
 export const describeGear = ({ name, kind }) => ({ title: name, detail: GEAR_KINDS[kind] });
 

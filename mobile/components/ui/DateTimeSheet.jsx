@@ -21,16 +21,17 @@ const movedTo = (date, atMs) => {
  *
  * @param {object} props
  * @param {string} props.title
- * @param {number | null} props.startingMs - null starts from now
+ * @param {number | null} props.chosenMs
+ * @param {number} [props.suggestedMs] - where it starts when nothing is chosen, if that is before now
  * @param {(atMs: number) => void} props.onPick
  * @param {() => void} props.onClose - also follows a pick
  */
-const DateTimeSheet = ({ title, startingMs, onPick, onClose }) => {
+const DateTimeSheet = ({ title, chosenMs, suggestedMs = Infinity, onPick, onClose }) => {
   const [nowMs] = useState(Date.now);
-  const [atMs, setAtMs] = useState(startingMs ?? nowMs);
+  const [atMs, setAtMs] = useState(chosenMs ?? Math.min(suggestedMs, nowMs));
   const [part, setPart] = useState('time');
   const finish = (pickedMs) => {
-    if (pickedMs !== startingMs) onPick(pickedMs);
+    if (pickedMs !== chosenMs) onPick(pickedMs);
     onClose();
   };
 

@@ -6,15 +6,17 @@ import Type from './Type.jsx';
 
 /**
  * Says why there is nothing to show. Its children are the buttons that lead on.
- * @param {{ icon: string, title: string, hint?: string }} props
+ * @param {{ icon?: string, picture?: React.ReactNode, title: string, hint?: string }} props
  */
-const EmptyState = ({ icon, title, hint, children }) => {
+const EmptyState = ({ icon, picture, title, hint, children }) => {
   const styles = useStyles();
   return (
     <View style={styles.state}>
-      <View style={styles.disc}>
-        <Icon name={icon} size={56} tone="link" />
-      </View>
+      {picture ?? (
+        <View style={styles.disc}>
+          <Icon name={icon} size={56} tone="link" />
+        </View>
+      )}
       <Type variant="title" isCentered>
         {title}
       </Type>

@@ -3,6 +3,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useSelector } from 'react-redux';
+import FlatScene from '../../../components/art/FlatScene.jsx';
 import { catchCount } from '../../../components/log/logWords.js';
 import SameAgainButton from '../../../components/log/SameAgainButton.jsx';
 import AddButton from '../../../components/ui/AddButton.jsx';
@@ -40,8 +41,9 @@ const FilteredCatches = ({ catches }) => {
       <View style={styles.filters}>
         <CatchFilters catches={catches} atlas={atlas} filters={filters} onChange={change} />
       </View>
+      {/* A new filter or a new fish starts the list again from the top. */}
       <CatchList
-        key={JSON.stringify(filters)}
+        key={JSON.stringify([filters, catches[0].id])}
         catches={shown}
         atlas={atlas}
         summary={shown === catches ? total : `${shown.length.toLocaleString('en-US')} of ${total}`}
@@ -75,7 +77,7 @@ const CatchesSection = () => {
       <Page>
         <LogNotices />
         <EmptySection
-          icon="fish-outline"
+          picture={<FlatScene />}
           title="No catches yet"
           hint="Log a fish in three taps, with or without signal. The tide, wind and moon are filled in for you."
           action={action}

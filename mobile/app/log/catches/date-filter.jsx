@@ -11,8 +11,8 @@ import { selectToday } from '../../../store/lifecycle.js';
 const usualSpans = (today) => {
   const year = Number(today.slice(0, 4));
   return [
-    { label: 'Last 7 days', from: addDays(today, -6), to: today },
-    { label: 'Last 30 days', from: addDays(today, -29), to: today },
+    { label: '7 days', from: addDays(today, -6), to: today },
+    { label: '30 days', from: addDays(today, -29), to: today },
     { label: `${year}`, from: `${year}-01-01`, to: today },
     { label: `${year - 1}`, from: `${year - 1}-01-01`, to: `${year - 1}-12-31` },
   ];

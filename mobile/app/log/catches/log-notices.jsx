@@ -35,8 +35,8 @@ const LogNotices = () => {
         <Notice
           kind="success"
           icon="compass-outline"
-          lead="Trip under way."
-          text={`Start: ${describeWhen(trip.started_at, today)}`}
+          lead="On a trip since"
+          text={describeWhen(trip.started_at, today)}
           onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
         />
       )}

@@ -4,6 +4,7 @@ import { SPOT_TYPES } from '@grassline/rules/spots';
 import { dateOf, dayBounds, toIso } from '@grassline/rules/time';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import Bag from '../../../components/log/Bag.jsx';
 import ButtonPair from '../../../components/log/ButtonPair.jsx';
 import FewAtATime from '../../../components/log/FewAtATime.jsx';
 import {
@@ -51,7 +52,7 @@ const tilesOf = (catches, { startMs, endMs }) => {
       detail: longest ? speciesName(longest.species) : 'None measured',
     },
     { label: 'Species', icon: 'shapes-outline', value: `${bag.length}` },
-    { label: 'Time out', icon: 'time-outline', value: describeDuration(endMs - startMs) },
+    { label: 'Duration', icon: 'time-outline', value: describeDuration(endMs - startMs) },
   ];
 };
 
@@ -105,6 +106,7 @@ const TripPage = ({ trip, navigation }) => {
       <Card title={tripDay(trip, today)} aside={isOpen && <Tag label="Under way" tone="success" />}>
         <Type tone="muted">{tripHours(trip, today)}</Type>
         <TileGrid tiles={tilesOf(catches, { startMs, endMs })} />
+        <Bag catches={catches} />
         {boat && <ListRow icon="boat-outline" {...describeBoat(boat)} />}
         {Boolean(trip.notes) && <Type selectable>{trip.notes}</Type>}
       </Card>

@@ -1,5 +1,5 @@
 import { speciesName } from '@grassline/rules/species';
-import { toIso } from '@grassline/rules/time';
+import { HOUR_MS, toIso } from '@grassline/rules/time';
 import { RECORD_FIELDS } from '@grassline/rules/validation';
 import { pick } from 'es-toolkit';
 import { useDispatch, useSelector } from 'react-redux';
@@ -27,6 +27,8 @@ import RecordForm from '../record-form.jsx';
 import RecordGate from '../record-gate.jsx';
 import TripSpots from './trip-spots.jsx';
 import { tripRoster } from './tripRoster.js';
+
+const USUAL_TRIP_MS = 4 * HOUR_MS;
 
 const startingValuesOf = (trip, nowMs) => ({
   started_at: toIso(nowMs),
@@ -100,6 +102,7 @@ const TripForm = ({ original }) => {
             label="End"
             time={values.ended_at}
             blankText="Still fishing"
+            suggestedMs={Date.parse(values.started_at) + USUAL_TRIP_MS}
             hint={!values.ended_at && 'New catches join this trip until you end it.'}
             today={today}
             error={problems.ended_at}

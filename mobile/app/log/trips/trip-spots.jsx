@@ -1,7 +1,9 @@
+import { tideTable } from '@grassline/chart/stations.js';
+import { distanceM } from '@grassline/rules/geometry';
 import { tallyOf } from '@grassline/rules/patterns';
 import { REGIONS } from '@grassline/rules/regions';
 import { SPOT_TYPES } from '@grassline/rules/spots';
-import { partition, uniq, xor } from 'es-toolkit';
+import { sortBy, uniq, xor } from 'es-toolkit';
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import SpotSearch from '../../../components/log/SpotSearch.jsx';
@@ -18,15 +20,18 @@ import { selectCatches, selectHomeSpotIds } from '../../../store/logbook/index.j
 import { selectRegion } from '../../../store/preferences.js';
 import FormPart from '../form-part.jsx';
 
-/** Home waters come first, then spots that have given up fish, then the rest of the region. */
+/** Home waters come first, then spots that have given up fish, then the nearest to those. */
 const Choices = ({ atlas, chosenIds, onToggle }) => {
   const homeIds = useSelector(selectHomeSpotIds);
   const catches = useSelector(selectCatches);
   const region = useSelector(selectRegion);
   const spots = useMemo(() => {
     const knownIds = [...homeIds, ...tallyOf(catches, 'spot_id').map(({ key }) => key)];
-    const regionFirst = partition(atlas.spots, (spot) => spot.region === region).flat();
-    return uniq([...knownIds.flatMap((id) => atlas.spot(id) ?? []), ...regionFirst]);
+    const known = knownIds.flatMap((id) => atlas.spot(id) ?? []);
+    const base =
+      known.find((spot) => spot.region === region) ??
+      tideTable.station(REGIONS[region].mainStationId);
+    return uniq([...known, ...sortBy(atlas.spots, [(spot) => distanceM(base, spot)])]);
   }, [atlas, homeIds, catches, region]);
 
   return (

@@ -16,13 +16,13 @@ export const ROAMERS = {
     ...HERRING,
     dorsals: [...HERRING.dorsals, ['thread', 59.5, 62, 6]],
     skin: ['#2F5665', '#CFDCE2', '#FAFCFD'],
-    fins: ['#5B7683', '#A9BAC2', '#566F7C'],
+    fins: ['#5B7683', '#A9BAC2', '#3A505C'],
     marks: [scales('#48687A', 5, 0.65)],
   },
   spanish_mackerel: {
     ...MACKEREL,
     skin: ['#2A7482', '#CCDDE2', '#FAFCFD'],
-    fins: ['#1F2C33', '#C3D0D5', '#4A626D'],
+    fins: ['#1F2C33', '#C3D0D5', '#2F414A'],
     marks: [
       faintLine([0.25, 0.28, 0.4, 0.5, 0.5]),
       speckles('#DDA51B', 1.6, 19, [30, 86, 0.3, 0.74], 1),
@@ -133,7 +133,7 @@ export const ROAMERS = {
     ],
     tail: ['fork', 33, 25],
     skin: ['#23667E', '#93BDC6', '#F2F7F6'],
-    fins: ['#4C7C86', '#A5BDB8', '#426D78'],
+    fins: ['#4C7C86', '#A5BDB8', '#2D525C'],
     marks: [faintLine(), dots('#1E3542', 3.2, [[27, 0.64]])],
   },
   little_tunny: {
