@@ -31,14 +31,15 @@ const email = z
 
 const region = z.enum(REGION_CODES, `must be one of ${REGION_CODES.join(', ')}`);
 
-// Keyboards differ in whether an accent is its own character, so passwords are normalised.
+const TOO_LONG = `Use at most ${PASSWORD_MAX_BYTES} characters, or fewer with accents or emoji`;
+
+// Keyboards differ in whether an accent is its own character, so passwords are normalised. That
+// takes minutes for a megabyte of accents, so what is far too long is refused first.
 const password = (hint) =>
   filled(hint)
-    .normalize()
-    .refine(
-      (text) => new TextEncoder().encode(text).length <= PASSWORD_MAX_BYTES,
-      `Use at most ${PASSWORD_MAX_BYTES} characters, or fewer with accents or emoji`,
-    );
+    .max(10 * PASSWORD_MAX_BYTES, TOO_LONG)
+    .transform((text) => text.normalize())
+    .refine((text) => new TextEncoder().encode(text).length <= PASSWORD_MAX_BYTES, TOO_LONG);
 
 const newPassword = password('Choose a password').refine(
   (text) => [...text].length >= PASSWORD_MIN_CHARACTERS,

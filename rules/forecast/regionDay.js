@@ -75,7 +75,8 @@ export const computeRegionDay = ({ date, spots, tideTable, cells }) => {
   const span = [slotsMs[0], slotsMs.at(-1) + HOUR_MS];
   const skyAt = createRegionSky(spots[0], ...span);
   const causesAt = (station) => ({
-    curve: tideTable.curve(station.id, ...span),
+    // Scores use no marker, so an hour to spare is enough, and halves the predicting.
+    curve: tideTable.curve(station.id, ...span, HOUR_MS),
     events: skyAt(station),
   });
   return {

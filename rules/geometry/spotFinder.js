@@ -3,7 +3,7 @@ import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { flattenReduce } from '@turf/meta';
 import { rulerAt } from './distances.js';
 
-export const SPOT_REACH_M = 500;
+const SPOT_REACH_M = 500;
 
 const distanceToPartM = (ruler, point, { type, coordinates }) => {
   if (type === 'Point') return ruler.distance(point, coordinates);

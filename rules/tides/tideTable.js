@@ -4,8 +4,6 @@ import { DAY_MS, MINUTE_MS } from '../time/index.js';
 import { findTurns, RIPPLE_MS, sampleAt, STEP_MS, withoutPairs } from './samples.js';
 import { subordinateSamples } from './subordinate.js';
 
-/** Spare on each side, so that the turns near a curve's ends don't depend on where it was cut. */
-const SPARE_DAYS = 1;
 const REFERENCE_SPARE_DAYS = 2;
 const CACHED_STATION_DAYS = 1000;
 
@@ -24,7 +22,6 @@ const predictUtcDay = (station, day) =>
  * @property {(atMs: number) => number} heightAt - feet above mean lower low water
  * @property {import('./samples.js').Turn[]} turns - every change of direction, ripples included
  * @property {import('./samples.js').Turn[]} markers - the highs and lows that are shown
- * Both lists run at least a day beyond the span that was asked for.
  */
 
 /**
@@ -61,12 +58,16 @@ export const createTideTable = (stations) => {
     stations,
     station: (stationId) => stationsById.get(stationId),
 
-    /** @returns {TideCurve} */
-    curve: (stationId, startMs, endMs = startMs) => {
+    /**
+     * @param {number} [spareMs] - how far the curve runs beyond each end of the span, at least.
+     *   The next marker may be a day away, and markers nearer an end depend on where it was cut.
+     * @returns {TideCurve}
+     */
+    curve: (stationId, startMs, endMs = startMs, spareMs = DAY_MS) => {
       const samples = samplesOf(
         stationsById.get(stationId),
-        Math.floor(startMs / DAY_MS) - SPARE_DAYS,
-        Math.floor(endMs / DAY_MS) + 1 + SPARE_DAYS,
+        Math.floor((startMs - spareMs) / DAY_MS),
+        Math.floor((endMs + spareMs) / DAY_MS) + 1,
       );
       const turns = findTurns(samples).map((turn) => ({
         ...turn,

@@ -5,6 +5,7 @@ import { readTypedMeasure } from './typedMeasure.js';
 
 // PostgreSQL stores neither NUL nor half of a surrogate pair. The `u` flag lets whole pairs by.
 const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
+const WITHOUT_SECONDS = /T\d\d:\d\d(?=[Z+-])/;
 const FIRST_YEAR = 1950;
 const LAST_YEAR = 2099;
 
@@ -44,14 +45,18 @@ export const length = (least, most, unit) => {
 };
 
 /** An ISO time with its offset. It comes out in UTC, so that two of them compare as text. */
-export const instant = (label) =>
-  z.iso
-    .datetime({ offset: true, error: `${label} must be a date and time with its offset` })
+export const instant = (label) => {
+  const error = `${label} must be a date and time with its offset`;
+  return z
+    .string(error)
+    .overwrite((value) => value.replace(WITHOUT_SECONDS, '$&:00'))
+    .pipe(z.iso.datetime({ offset: true, error }))
     .transform((value) => toIso(Date.parse(value)))
     .refine(
       (value) => value >= `${FIRST_YEAR}` && value < `${LAST_YEAR + 1}`,
       `${label} must be in the years ${FIRST_YEAR}–${LAST_YEAR}`,
     );
+};
 
 export const degrees = (label, limit) => {
   const message = `${label} must be a number from −${limit} to ${limit}`;
