@@ -29,7 +29,6 @@ export const createApp = (context) => {
   // Callers prove themselves with a bearer header, never a cookie, so any origin may call.
   app.use(cors({ exposedHeaders: ['Date', 'Retry-After'], maxAge: PREFLIGHT_CACHE_S }));
   app.use(compression());
-  app.use(express.json({ limit: '1mb' }));
 
   app.use(createRoutes(context));
   if (settings.WEB_BUILD_FOLDER) app.use(serveWebBuild(settings.WEB_BUILD_FOLDER));

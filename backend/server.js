@@ -1,7 +1,7 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import dotenv from 'dotenv';
-import { readSettings } from './config/settings.js';
+import { readProductionSettings } from './config/settings.js';
 import { startRuntime } from './runtime.js';
 import { runUntilSignalled } from './utils/process.js';
 
@@ -11,7 +11,7 @@ const builtWebApp = path.join(import.meta.dirname, '../mobile/dist');
 if (existsSync(builtWebApp)) process.env.WEB_BUILD_FOLDER ??= builtWebApp;
 
 await runUntilSignalled(async () => {
-  const runtime = await startRuntime({ settings: readSettings(process.env) });
+  const runtime = await startRuntime({ settings: readProductionSettings(process.env) });
   runtime.context.log.info(`Grassline is listening on port ${runtime.port}`);
   return runtime;
 });

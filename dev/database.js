@@ -8,7 +8,10 @@ import { parseIntoClientConfig } from 'pg-connection-string';
 // Where Debian and Homebrew put the socket. Over it the server knows the current user without a
 // password.
 const SOCKET_FOLDERS = ['/var/run/postgresql', '/tmp'];
+const CONNECT_TIMEOUT_MS = 5000;
 const NO_SUCH_DATABASE = '3D000';
+// What the slower of two processes is told when both create the database.
+const ALREADY_CREATED = ['42P04', '23505'];
 
 const localServerUrl = () => {
   const socket = SOCKET_FOLDERS.find((folder) => existsSync(`${folder}/.s.PGSQL.5432`));
@@ -20,7 +23,11 @@ const localServerUrl = () => {
 export const developmentDatabaseUrl = () => process.env.DATABASE_URL || localServerUrl();
 
 const runSql = async (url, sql, overrides) => {
-  const client = new pg.Client({ ...parseIntoClientConfig(url), ...overrides });
+  const client = new pg.Client({
+    ...parseIntoClientConfig(url),
+    connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+    ...overrides,
+  });
   await client.connect();
   await client.query(sql).finally(() => client.end());
 };
@@ -37,6 +44,7 @@ export const ensureDatabase = async (url) => {
       return administer(url, `CREATE DATABASE ${quotedName(url)}`);
     });
   } catch (error) {
+    if (ALREADY_CREATED.includes(error.code)) return;
     throw new SetupError(
       [
         `Grassline could not use PostgreSQL: ${error.message || error.code}`,

@@ -12,17 +12,21 @@ const dataFolder = (name) => fileURLToPath(new URL(`../.data/${name}`, import.me
 export const startDevelopmentApi = async (defaults) => {
   const databaseUrl = developmentDatabaseUrl();
   await ensureDatabase(databaseUrl);
+  let loginNotices;
   const stack = await startStack({
     env: {
       MEDIA_FOLDER: dataFolder('media'),
       SPECIES_MODEL_FOLDER: dataFolder('species-model'),
       LOG_LEVEL: 'warn',
+      SAMPLE_ADVISORY_REGION: 'naples',
       ...defaults,
       ...process.env,
       DATABASE_URL: databaseUrl,
     },
+    prepare: async (context) => {
+      loginNotices = await seedLogins({ context });
+    },
   });
-  const loginNotices = await seedLogins(stack);
   const standInNotices = Object.values(stack.standIns).flatMap(({ notice }) => notice ?? []);
   console.log(
     [`API: http://localhost:${stack.port}`, ...standInNotices, ...loginNotices].join('\n'),

@@ -89,8 +89,6 @@ const sampleCatch = (i, trip, gear) => {
  * @param {{ user: { id: string, region: string } }} member
  */
 export const seedSampleLog = async ({ context }, { user }, { catches = 48 } = {}) => {
-  if (await context.models.Catch.findOne({ where: { user_id: user.id } })) return;
-
   const waters = atlas.spots.filter((spot) => spot.region === user.region && spot.recommended);
   const spots = times(FAVOURITE_SPOTS, (i) => oneOf(waters, 'favourite', i));
   const boat = withId({ name: 'Skinny Dipper', length_ft: 17 });
@@ -104,6 +102,7 @@ export const seedSampleLog = async ({ context }, { user }, { catches = 48 } = {}
   );
 
   await context.services.logbook.write(user.id, async (writer) => {
+    if (await writer.find('catches')) return;
     for (const [kind, records] of Object.entries({ boats: [boat], gear, trips, catches: fish })) {
       await writer.createRecords(kind, records);
     }

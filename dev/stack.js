@@ -14,13 +14,16 @@ import { startWeatherStandIn } from './stand-ins/weather/index.js';
  */
 
 const DEVELOPMENT_ENV = {
+  // A phrase, so that production refuses it.
   TOKEN_SECRET: 'a secret for development, which signs nothing of value',
   MAIL_FROM: 'Grassline <hello@grassline.example>',
-  SMTP_URL: 'smtp://127.0.0.1',
 };
 
-/** Starts the API with a stand-in for each outside service that `env` does not name. */
-export const startStack = async ({ env, clock = systemClock, providers, runsJobs }) => {
+/**
+ * Starts the API with a stand-in for each outside service that `env` does not name.
+ * Its other options are those of `startRuntime`.
+ */
+export const startStack = async ({ env, clock = systemClock, providers, ...options }) => {
   const standIns = {
     weather: await startWeatherStandIn({ env, clock }),
     mail: await startMailStandIn({ env, clock }),
@@ -32,9 +35,9 @@ export const startStack = async ({ env, clock = systemClock, providers, runsJobs
 
   const settings = readSettings({ ...DEVELOPMENT_ENV, ...env, ...merged((each) => each.env) });
   const runtime = await startRuntime({
+    ...options,
     settings,
     clock,
-    runsJobs,
     providers: { ...merged((each) => each.providers?.(settings)), ...providers },
   });
 

@@ -8,13 +8,16 @@ import { parseInput } from '../utils/input.js';
 const MAX_UPLOAD_MB = 10;
 const HOW_TO_SEND = 'photo: Send one image as the multipart part named photo';
 
-const sizeSchema = z.object({ size: z.enum(PHOTO_SIZES).default('full') });
+const sizeInput = z.object({ size: z.enum(PHOTO_SIZES).default('full') });
 
-const readParts = promisify(
-  multer({ limits: { fileSize: MAX_UPLOAD_MB * 2 ** 20, fields: 4, fieldSize: 1024 } }).single(
-    'photo',
-  ),
-);
+// Text parts are not used, but a few plain ones are no reason to refuse a photo.
+const limits = {
+  fileSize: MAX_UPLOAD_MB * 2 ** 20,
+  parts: 5,
+  fieldSize: 1024,
+  fieldNestingDepth: 0,
+};
+const readParts = promisify(multer({ limits }).single('photo'));
 
 const refuseUpload = (error) => {
   throw error.code === 'LIMIT_FILE_SIZE'
@@ -30,7 +33,7 @@ export const mediaController = ({ services: { media } }) => ({
   },
 
   download: async (req, res) => {
-    const { size } = parseInput(sizeSchema, req.query);
+    const { size } = parseInput(sizeInput, req.query);
     const jpeg = await media.readOwned(req.caller.user.id, req.params.key, size);
     res.type('jpeg').send(jpeg);
   },

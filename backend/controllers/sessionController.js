@@ -6,8 +6,8 @@ import {
   refreshInput,
   registrationInput,
 } from '@grassline/rules/accounts';
-import { sessionEnded } from '../services/accounts/refusals.js';
 import { parseInput } from '../utils/input.js';
+import { sessionEnded } from '../utils/refusals.js';
 import { LINK_PAGE_POLICY, linkPage } from '../views/linkPage.js';
 
 const PHONE_BROWSER = /Android|iPhone|iPad/;

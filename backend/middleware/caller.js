@@ -1,5 +1,5 @@
 import createError from 'http-errors';
-import { sessionEnded } from '../services/accounts/refusals.js';
+import { sessionEnded } from '../utils/refusals.js';
 
 const GUEST = Object.freeze({ user: null, plan: 'guest', hasPro: false });
 const BEARER = /^Bearer +/i;

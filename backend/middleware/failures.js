@@ -1,23 +1,28 @@
 import createError from 'http-errors';
-import { ConnectionError } from 'sequelize';
+import { isDatabaseOutage } from '../config/database.js';
 
 export const answerUnknownPath = (req) => {
   throw createError(404, `There is no ${req.method} ${req.path}`);
 };
 
 /** The one place that turns an error into a reply. Only messages written for callers go out. */
-export const answerFailure = (log) => (error, req, res, next) => {
-  if (res.headersSent) return next(error);
-  if (createError.isHttpError(error) || error.status < 500) {
-    return res
-      .status(error.status)
-      .set(error.headers ?? {})
-      .json({ message: error.message });
-  }
+export const answerFailure = (log) => {
+  const refusalFor = (error, route) => {
+    if (createError.isHttpError(error)) return error;
+    if (error instanceof URIError) return createError(400, 'The path has a broken % escape.');
+    // A database error's other fields hold the query's values, which may be positions.
+    const { message, stack } = error;
+    if (isDatabaseOutage(error)) {
+      log.error(`PostgreSQL is not answering: ${message}`, { route });
+      return createError(503, 'The server is busy. Try again in a moment.');
+    }
+    log.error(message, { route, stack });
+    return createError(500, 'Something went wrong on our side.');
+  };
 
-  // A database error's other fields hold the query's values, which may be positions.
-  log.error(error.message, { route: req.route?.path, stack: error.stack });
-  return error instanceof ConnectionError
-    ? res.status(503).json({ message: 'The server is busy. Try again in a moment.' })
-    : res.status(500).json({ message: 'Something went wrong on our side.' });
+  return (error, req, res, next) => {
+    if (res.headersSent) return next(error);
+    const { status, headers = {}, message } = refusalFor(error, req.route?.path);
+    return res.status(status).set(headers).type('json').json({ message });
+  };
 };

@@ -1,48 +1,44 @@
-import { DataTypes } from 'sequelize';
+export const up = ({ queryInterface, transaction }) =>
+  queryInterface.sequelize.query(
+    `
+    CREATE TABLE weather_hours (
+      cell_id text,
+      hour timestamptz,
+      wind_mph double precision,
+      wind_dir_deg smallint,
+      gust_mph double precision,
+      air_f smallint,
+      rain_pct smallint,
+      thunder_pct smallint,
+      issued_at timestamptz NOT NULL,
+      is_sample boolean NOT NULL,
+      PRIMARY KEY (cell_id, hour)
+    );
 
-const { BOOLEAN, DATE, DATEONLY, DOUBLE, INTEGER, JSON, SMALLINT, TEXT } = DataTypes;
+    CREATE TABLE weather_revisions (
+      region text PRIMARY KEY,
+      revision integer NOT NULL,
+      revised_at timestamptz NOT NULL
+    );
 
-const key = (type) => ({ type, primaryKey: true });
-const required = (type) => ({ type, allowNull: false });
+    CREATE TABLE feed_answers (
+      question text PRIMARY KEY,
+      value json,
+      failure text,
+      is_pending boolean NOT NULL,
+      due_at timestamptz NOT NULL
+    );
 
-const TABLES = {
-  weather_hours: {
-    cell_id: key(TEXT),
-    hour: key(DATE),
-    wind_mph: DOUBLE,
-    wind_dir_deg: SMALLINT,
-    gust_mph: DOUBLE,
-    air_f: SMALLINT,
-    rain_pct: SMALLINT,
-    thunder_pct: SMALLINT,
-    issued_at: required(DATE),
-    is_sample: required(BOOLEAN),
-  },
-  weather_revisions: {
-    region: key(TEXT),
-    revision: required(INTEGER),
-    revised_at: required(DATE),
-  },
-  feed_answers: {
-    question: key(TEXT),
-    value: JSON,
-    failure: TEXT,
-    is_pending: required(BOOLEAN),
-    due_at: required(DATE),
-  },
-  daily_reports: {
-    region: key(TEXT),
-    date: key(DATEONLY),
-    best_window_start: required(DATE),
-    best_window_end: required(DATE),
-    body: required(JSON),
-    is_sample: required(BOOLEAN),
-    generated_at: required(DATE),
-  },
-};
-
-export const up = async ({ queryInterface, transaction }) => {
-  for (const [name, columns] of Object.entries(TABLES)) {
-    await queryInterface.createTable(name, columns, { transaction });
-  }
-};
+    CREATE TABLE daily_reports (
+      region text,
+      date date,
+      best_window_start timestamptz NOT NULL,
+      best_window_end timestamptz NOT NULL,
+      body json NOT NULL,
+      is_sample boolean NOT NULL,
+      generated_at timestamptz NOT NULL,
+      PRIMARY KEY (region, date)
+    );
+    `,
+    { transaction },
+  );

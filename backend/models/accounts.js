@@ -1,16 +1,15 @@
 import { DataTypes } from 'sequelize';
+import { key, randomKey } from './columns.js';
 
-const { BOOLEAN, DATE, INTEGER, TEXT, UUID, UUIDV4 } = DataTypes;
+const { BOOLEAN, DATE, INTEGER, TEXT, UUID } = DataTypes;
 
-const randomId = () => ({ type: UUID, defaultValue: UUIDV4, primaryKey: true });
-const textId = () => ({ type: TEXT, primaryKey: true });
 const counter = () => ({ type: INTEGER, defaultValue: 0 });
 
-export default (database) => {
+export const defineAccounts = (database) => {
   database.define(
     'User',
     {
-      id: randomId(),
+      id: randomKey(),
       email: TEXT,
       email_proven_at: DATE,
       password_hash: TEXT,
@@ -26,7 +25,7 @@ export default (database) => {
   database.define(
     'Session',
     {
-      id: randomId(),
+      id: randomKey(),
       user_id: UUID,
       opened_by: TEXT,
       generation: counter(),
@@ -39,7 +38,7 @@ export default (database) => {
   database.define(
     'Purchase',
     {
-      id: textId(),
+      id: key(TEXT),
       user_id: UUID,
       proof: TEXT,
       expires_at: DATE,
@@ -52,7 +51,7 @@ export default (database) => {
   database.define(
     'MailCode',
     {
-      link_digest: textId(),
+      link_digest: key(TEXT),
       code_digest: TEXT,
       email: TEXT,
       purpose: TEXT,
@@ -65,7 +64,7 @@ export default (database) => {
 
   database.define(
     'RateCounter',
-    { key: textId(), hits: counter(), expires_at: DATE },
+    { key: key(TEXT), hits: counter(), expires_at: DATE },
     { tableName: 'rate_counters' },
   );
 };

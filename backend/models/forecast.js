@@ -1,10 +1,9 @@
 import { DataTypes } from 'sequelize';
+import { key } from './columns.js';
 
 const { BOOLEAN, DATE, DATEONLY, DOUBLE, INTEGER, JSON, SMALLINT, TEXT } = DataTypes;
 
-const key = (type) => ({ type, primaryKey: true });
-
-export default (database) => {
+export const defineForecast = (database) => {
   /** The last forecast of each hour at each weather cell. Past hours are kept for good. */
   database.define(
     'WeatherHour',

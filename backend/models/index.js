@@ -1,10 +1,10 @@
-import { readdir } from 'node:fs/promises';
+import { defineAccounts } from './accounts.js';
+import { defineForecast } from './forecast.js';
+import { defineLogLedgers } from './logLedgers.js';
+import { defineLogRecords } from './logRecords.js';
 
-/** Every other file here exports, by default, a function that defines its models. */
-export const defineModels = async (database) => {
-  const files = await readdir(new URL('.', import.meta.url));
-  for (const file of files.filter((name) => name.endsWith('.js') && name !== 'index.js')) {
-    const { default: define } = await import(`./${file}`);
+export const defineModels = (database) => {
+  for (const define of [defineAccounts, defineForecast, defineLogRecords, defineLogLedgers]) {
     define(database);
   }
   return database.models;

@@ -1,16 +1,15 @@
 import { DataTypes } from 'sequelize';
+import { key } from './columns.js';
 
 const { BOOLEAN, DATE, INTEGER, TEXT, UUID, UUIDV4 } = DataTypes;
 
-const keyPart = (type) => ({ type, primaryKey: true });
-
 /** What the server keeps about a log. */
-export default (database) => {
+export const defineLogLedgers = (database) => {
   database.define(
     'LogChange',
     {
-      user_id: keyPart(UUID),
-      revision: keyPart(INTEGER),
+      user_id: key(UUID),
+      revision: key(INTEGER),
       cursor: { type: UUID, defaultValue: UUIDV4 },
       kind: TEXT,
       record_id: UUID,
@@ -21,18 +20,18 @@ export default (database) => {
   );
   database.define(
     'AppliedEdit',
-    { user_id: keyPart(UUID), id: keyPart(UUID) },
+    { user_id: key(UUID), id: key(UUID) },
     { tableName: 'applied_edits' },
   );
   database.define(
     'UserBadge',
-    { user_id: keyPart(UUID), code: keyPart(TEXT), earned_at: DATE },
+    { user_id: key(UUID), code: key(TEXT), earned_at: DATE },
     { tableName: 'user_badges' },
   );
   database.define(
     'Photo',
     {
-      key: { ...keyPart(UUID), defaultValue: UUIDV4 },
+      key: key(UUID),
       user_id: UUID,
       digest: TEXT,
       uploaded_at: DATE,

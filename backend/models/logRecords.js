@@ -1,15 +1,16 @@
 import { DataTypes } from 'sequelize';
+import { key } from './columns.js';
 
 const { ARRAY, BOOLEAN, DATE, DOUBLE, JSONB, TEXT, UUID } = DataTypes;
 
 /** What an angler writes. Each table is named after its kind in the sync protocol. */
-export default (database) => {
+export const defineLogRecords = (database) => {
   const defineRecord = (name, tableName, columns) =>
     database.define(
       name,
       {
-        user_id: { type: UUID, primaryKey: true },
-        id: { type: UUID, primaryKey: true },
+        user_id: key(UUID),
+        id: key(UUID),
         ...columns,
         created_at: DATE,
         updated_at: DATE,

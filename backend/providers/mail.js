@@ -1,5 +1,5 @@
-import { setTimeout as delay } from 'node:timers/promises';
 import nodemailer from 'nodemailer';
+import { waitAtMost } from '../utils/waiting.js';
 
 const TIMEOUT_MS = 20_000;
 const SHUTDOWN_WAIT_MS = 3000;
@@ -26,7 +26,6 @@ export const createMailer = ({ SMTP_URL, MAIL_FROM }) => {
     },
 
     /** No request waits for its mail, so the last ones get a moment to leave. */
-    close: () =>
-      Promise.race([Promise.allSettled(underWay), delay(SHUTDOWN_WAIT_MS, null, { ref: false })]),
+    close: () => waitAtMost(SHUTDOWN_WAIT_MS, underWay),
   };
 };

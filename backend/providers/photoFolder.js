@@ -1,8 +1,20 @@
+import { accessSync, constants, mkdirSync } from 'node:fs';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { SetupError } from '../config/settings.js';
+
+const checkWritable = (folder) => {
+  try {
+    mkdirSync(folder, { recursive: true });
+    accessSync(folder, constants.W_OK);
+  } catch (error) {
+    throw new SetupError(`MEDIA_FOLDER cannot be written to: ${error.message}`);
+  }
+};
 
 /** Photos on disk, in one folder for each user. Callers pass only names that the server made. */
 export const createPhotoFolder = ({ MEDIA_FOLDER }) => {
+  checkWritable(MEDIA_FOLDER);
   const pathOf = (...parts) => path.join(MEDIA_FOLDER, ...parts);
 
   return {

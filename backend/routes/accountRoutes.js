@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@grassline/rules/time';
 import { Router } from 'express';
 import { accountController } from '../controllers/accountController.js';
 import { callerGuards, neverCache } from '../middleware/caller.js';
+import { jsonBody } from '../middleware/jsonBody.js';
 import { limitRate } from '../middleware/rateLimits.js';
 
 export const accountRoutes = (context) => {
@@ -16,15 +17,15 @@ export const accountRoutes = (context) => {
 
   // @route   PATCH /me
   // @access  Member
-  router.patch('/me', member, controller.update);
+  router.patch('/me', member, jsonBody, controller.update);
 
   // @route   PUT /me/password
   // @access  Member
-  router.put('/me/password', member, atMost(10, 'password'), controller.setPassword);
+  router.put('/me/password', member, atMost(10, 'password'), jsonBody, controller.setPassword);
 
   // @route   POST /purchases
   // @access  Member
-  router.post('/purchases', member, atMost(60, 'purchase'), controller.redeemPurchase);
+  router.post('/purchases', member, atMost(60, 'purchase'), jsonBody, controller.redeemPurchase);
 
   // @route   GET /export
   // @access  Member

@@ -6,17 +6,17 @@ import { limitRate } from '../middleware/rateLimits.js';
 
 export const mediaRoutes = (context) => {
   const router = Router();
+  const controller = mediaController(context);
   const { member } = callerGuards(context);
   const uploads = limitRate(context, { name: 'uploads', limit: 120, windowMs: 10 * MINUTE_MS });
-  const media = mediaController(context);
 
   // @route   POST /media
   // @access  Member
-  router.post('/media', member, uploads, media.upload);
+  router.post('/media', member, uploads, controller.upload);
 
   // @route   GET /media/:key?size=
   // @access  The photo's owner
-  router.get('/media/:key', member, neverCache, media.download);
+  router.get('/media/:key', member, neverCache, controller.download);
 
   return router;
 };

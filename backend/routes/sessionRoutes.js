@@ -3,6 +3,7 @@ import { DAY_MS, MINUTE_MS } from '@grassline/rules/time';
 import { Router } from 'express';
 import { sessionController } from '../controllers/sessionController.js';
 import { neverCache } from '../middleware/caller.js';
+import { jsonBody } from '../middleware/jsonBody.js';
 import { limitRate } from '../middleware/rateLimits.js';
 import { parseInput } from '../utils/input.js';
 
@@ -22,7 +23,7 @@ export const sessionRoutes = (context) => {
     limit({ name: 'mail-network', limit: 500 }),
   ];
 
-  router.use('/auth', neverCache);
+  router.use('/auth', neverCache, jsonBody);
 
   // @route   POST /auth/register
   // @access  Public

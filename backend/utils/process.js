@@ -13,6 +13,9 @@ export const runUntilSignalled = async (start) => {
     console.error(error instanceof SetupError ? error.message : error);
     process.exit(1);
   });
+  // The job queue does not wait for its own bookkeeping, which fails when PostgreSQL goes away.
+  // That is no reason to drop every request.
+  process.on('unhandledRejection', (error) => console.error(error?.stack));
   // `on`, not `once`: npm forwards the terminal's Ctrl-C, so the signal arrives twice.
   await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
   setTimeout(() => process.exit(1), SHUTDOWN_GRACE_MS);

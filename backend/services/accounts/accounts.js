@@ -1,6 +1,6 @@
 import { toIso } from '@grassline/rules/time';
 import { Op } from 'sequelize';
-import { sessionEnded } from './refusals.js';
+import { sessionEnded } from '../../utils/refusals.js';
 import { describeUser } from './users.js';
 
 const EXPORT_VERSION = 1;
@@ -41,14 +41,13 @@ export const createAccounts = ({ clock, database, models, services }) => {
       };
     },
 
-    erase: async (user) => {
-      await database.transaction(async (transaction) => {
+    erase: (user) =>
+      database.transaction(async (transaction) => {
         await MailCode.destroy({ where: { email: user.email }, transaction });
         await User.destroy({ where: { id: user.id }, transaction });
-      });
-      // Last, so that an upload under way cannot leave a photo behind.
-      await services.logbook.erasePhotos(user.id);
-    },
+        // Before the commit: once the account is gone, nobody could ask for this again.
+        await services.media.erase(user.id);
+      }),
 
     jobs: [{ name: 'sweep_accounts', schedule: '20 * * * *', run: sweep }],
   };

@@ -2,14 +2,14 @@ import { CODE_LIFE_MINUTES } from '@grassline/rules/accounts';
 import { MINUTE_MS } from '@grassline/rules/time';
 import createError from 'http-errors';
 import { Op, UniqueConstraintError } from 'sequelize';
+import { sessionEnded } from '../../utils/refusals.js';
 import { hashPassword, matchesPassword } from './passwords.js';
-import { sessionEnded } from './refusals.js';
 import { describeUser, newUser } from './users.js';
 
 const wrongLogin = () => createError(401, 'That email and password don’t match.');
 
 /** Registering, signing in and choosing a password. */
-export const createCredentials = ({ clock, database, models: { Session, User } }, sessions) => {
+export const createCredentials = ({ clock, database, models: { Session, User } }, { sessions }) => {
   const hasJustProvenAddress = async (sessionId) => {
     const since = new Date(clock.nowMs() - CODE_LIFE_MINUTES * MINUTE_MS);
     const where = { id: sessionId, opened_by: 'mail', created_at: { [Op.gt]: since } };

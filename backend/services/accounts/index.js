@@ -9,8 +9,8 @@ export const createAccountServices = (context) => {
   const sessions = createSessions(context);
   return {
     sessions,
-    credentials: createCredentials(context, sessions),
-    mailCodes: createMailCodes(context, sessions),
+    credentials: createCredentials(context, { sessions }),
+    mailCodes: createMailCodes(context, { sessions }),
     accounts: createAccounts(context),
     purchases: createPurchases(context),
     rateCounters: createRateCounters(context),

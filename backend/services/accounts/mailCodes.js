@@ -14,7 +14,7 @@ const wrongCode = () =>
 const deadLink = () => createError(400, 'This link has expired or was already used.');
 
 /** Signing in by proving an address, with the link or the code of one mail. */
-export const createMailCodes = (context, sessions) => {
+export const createMailCodes = (context, { sessions }) => {
   const { settings, clock, log, database, providers } = context;
   const { MailCode, Session, User } = context.models;
   const { digest } = createSigner(context);

@@ -1,7 +1,7 @@
 import { DAY_MS } from '@grassline/rules/time';
 import createError from 'http-errors';
 import { Op } from 'sequelize';
-import { sessionEnded } from './refusals.js';
+import { sessionEnded } from '../../utils/refusals.js';
 import { describeUser } from './users.js';
 
 /**

@@ -6,7 +6,7 @@ import { zonesOf } from './coverage.js';
 const KEEP_ALERTS_MS = MINUTE_MS;
 const KEEP_FAILURE_MS = 15_000;
 
-export const createAdvisoryService = ({ providers: { weather: feed }, clock }, feedAnswers) => ({
+export const createAdvisories = ({ providers: { weather: feed }, clock }, { feedAnswers }) => ({
   /**
    * `checkedAt` is null unless every zone has a recent, valid answer. The advisories are then
    * those that are still known of, and an empty list does not mean that there are none.

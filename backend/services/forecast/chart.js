@@ -17,7 +17,7 @@ const describeHeight = ({ atMs, heightFt, kind }) => ({
 });
 
 /** What is on the chart. It is the same for everyone, and needs no database. */
-export const chartService = {
+export const chart = {
   spots: (region) => ({
     type: 'FeatureCollection',
     features: atlas.features.filter(({ properties }) => properties.region === region),

@@ -33,9 +33,9 @@ const allowedDate = (edition, { date = todayOf(edition), hasPro }) => {
 };
 
 /** Scores, reports and the week ahead. Each takes an Edition and what was {@link Asked}. */
-export const createForecastService = (context, archive) => {
+export const createForecast = (context, { archive }) => {
   const { DailyReport } = context.models;
-  const { editionOf, dayOf } = createRegionDays(context, archive);
+  const { editionOf, dayOf } = createRegionDays(context, { archive });
 
   const factsOf = async (edition, date, { hasPro, homeSpotIds, bias } = {}) => {
     const { region } = edition;

@@ -1,17 +1,17 @@
-import { createAdvisoryService } from './advisories.js';
+import { createAdvisories } from './advisories.js';
 import { createArchive } from './archive.js';
-import { chartService } from './chart.js';
+import { chart } from './chart.js';
 import { createFeedAnswers } from './feedAnswers.js';
-import { createForecastService } from './forecast.js';
-import { createWeatherService } from './weather.js';
+import { createForecast } from './forecast.js';
+import { createWeather } from './weather.js';
 
 export const createForecastServices = (context) => {
   const archive = createArchive(context);
   const feedAnswers = createFeedAnswers(context);
   return {
-    chart: chartService,
-    weather: createWeatherService(context, { archive, feedAnswers }),
-    advisories: createAdvisoryService(context, feedAnswers),
-    forecast: createForecastService(context, archive),
+    chart,
+    weather: createWeather(context, { archive, feedAnswers }),
+    advisories: createAdvisories(context, { feedAnswers }),
+    forecast: createForecast(context, { archive }),
   };
 };

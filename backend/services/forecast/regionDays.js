@@ -21,7 +21,7 @@ const CACHED_DAYS = 56;
 export const spotsOf = (region) => atlas.spots.filter((spot) => spot.region === region);
 
 /** The factors behind every score. They are the same for all callers, so they are shared. */
-export const createRegionDays = ({ clock, providers }, archive) => {
+export const createRegionDays = ({ clock, providers }, { archive }) => {
   const compute = async ({ region, computedAtMs }, date) => {
     const { startMs, endMs } = dayBounds(date);
     const span = { startMs, endMs: endMs - HOUR_MS, asOfMs: computedAtMs };

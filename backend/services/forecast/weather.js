@@ -8,7 +8,7 @@ import { cellsOf } from './coverage.js';
 const SCHEDULE = '*/10 * * * *';
 const KEEP_FORECAST_MS = 25 * MINUTE_MS;
 
-export const createWeatherService = (context, { archive, feedAnswers }) => {
+export const createWeather = (context, { archive, feedAnswers }) => {
   const { providers, clock } = context;
   const { weather: feed } = providers;
 

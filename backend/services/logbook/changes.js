@@ -11,6 +11,7 @@ import {
 import { createAtlas } from '@grassline/rules/spots';
 import { MINUTE_MS } from '@grassline/rules/time';
 import { parseRecord, RecordError } from '@grassline/rules/validation';
+import { countOf } from '@grassline/rules/wording';
 import { uniqBy } from 'es-toolkit';
 import { presentRecord, tombstoneOf } from './replies.js';
 
@@ -24,6 +25,8 @@ import { presentRecord, tombstoneOf } from './replies.js';
  */
 
 const CLOCK_ALLOWANCE_MS = 5 * MINUTE_MS;
+// Badges, bias and the export each read a whole log. A phone's storage fills well before this.
+const MAX_RECORDS_OF_A_KIND = 20_000;
 
 const REFERENCES = [
   { from: 'trips', field: 'boat_id', to: 'boats' },
@@ -53,6 +56,10 @@ const withoutDeletedReferences = async (writer, kind, values) => {
 
 /** The rules that a form cannot check. */
 const checkOnServer = async (writer, kind, { stored, fields, values }) => {
+  if (!stored && (await writer.count(kind)) >= MAX_RECORDS_OF_A_KIND) {
+    const most = countOf(MAX_RECORDS_OF_A_KIND, 'record');
+    throw new RecordError({ id: `A log holds at most ${most} of each kind` });
+  }
   if (kind === 'home_waters' && !atlas.spot(values.spot_id)) {
     throw new RecordError({ spot_id: 'That spot is not on the chart' });
   }
@@ -72,14 +79,18 @@ const spotIdOf = (position, namedId) => {
   return (named.spotAt(position) ?? atlas.spotAt(position))?.id ?? null;
 };
 
-/** Adds what follows from the `fields` that a client named, where it left the rest unsaid. */
+/**
+ * Adds what follows from a client's change. A value that it sent back as it was received counts
+ * for no more than one that it left out.
+ */
 const completeCatch = async (writer, { stored, fields, values }) => {
   const fish = { ...values };
-  if (stored && fish.species !== stored.species && !fields.species_source) {
+  const isChanged = (field) => fish[field] !== stored?.[field];
+  if (isChanged('species') && !isChanged('species_source') && !isChanged('ai_confidence')) {
     Object.assign(fish, NAMED_BY_ANGLER);
   }
-  if (!stored || hasMoved(stored, fish) || fish.spot_id !== stored.spot_id) {
-    fish.spot_id = spotIdOf(fish, fields.spot_id);
+  if (!stored || hasMoved(stored, fish) || isChanged('spot_id')) {
+    fish.spot_id = spotIdOf(fish, isChanged('spot_id') ? fish.spot_id : null);
   }
   if (!stored && !('trip_id' in fields)) {
     const trips = await writer.findAll(
@@ -91,7 +102,7 @@ const completeCatch = async (writer, { stored, fields, values }) => {
   }
 
   const keepsWeather = stored && isSameMoment(stored, fish);
-  const keepsTide = keepsWeather && fish.spot_id === stored.spot_id;
+  const keepsTide = keepsWeather && !isChanged('spot_id');
   return {
     ...fish,
     tide_and_sky: keepsTide ? stored.tide_and_sky : tideAndSkyOf(fish, { atlas, tideTable }),

@@ -1,7 +1,9 @@
-import { createLogbookService } from './logbook.js';
-import { createMediaService } from './media.js';
+import { createLogs } from './ledger.js';
+import { createLogbook } from './logbook.js';
+import { createMedia } from './media.js';
 
 export const createLogbookServices = (context) => {
-  const media = createMediaService(context);
-  return { media, logbook: createLogbookService(context, media) };
+  const logs = createLogs(context);
+  const media = createMedia(context, { logs });
+  return { media, logbook: createLogbook(context, { logs, media }) };
 };

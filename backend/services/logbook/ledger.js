@@ -1,6 +1,7 @@
 import { toIso } from '@grassline/rules/time';
+import AsyncLock from 'async-lock';
 import { groupBy } from 'es-toolkit';
-import createError from 'http-errors';
+import { sessionEnded } from '../../utils/refusals.js';
 
 const MODEL_NAMES = {
   boats: 'Boat',
@@ -23,7 +24,7 @@ const withIsoTimes = (rows) => {
 };
 
 /** One user's rows, as plain objects. Every query of a log goes through here, so none can stray. */
-export const ledgerOf = ({ models }, userId, transaction) => {
+const ledgerOf = ({ models }, userId, transaction) => {
   const modelOf = (table) => models[MODEL_NAMES[table]];
   const scoped = (where) => ({ where: { ...where, user_id: userId }, transaction });
 
@@ -33,6 +34,7 @@ export const ledgerOf = ({ models }, userId, transaction) => {
   return {
     findAll,
     find: async (table, where) => (await findAll(table, where, { limit: 1 }))[0] ?? null,
+    count: (table) => modelOf(table).count(scoped()),
     insert: (table, rows) =>
       modelOf(table).bulkCreate(
         rows.map((row) => ({ ...row, user_id: userId })),
@@ -97,14 +99,14 @@ const publish = async (ledger, changes, lastRevision) => {
  * Runs `work(writer)` in one transaction that holds the user's row. Writers to a log therefore
  * take turns across every API process, and revisions are numbered in the order that they commit.
  */
-export const writeLog = (context, userId, work) =>
+const writeLog = (context, userId, work) =>
   context.database.transaction(async (transaction) => {
     const user = await context.models.User.findByPk(userId, {
       attributes: ['id', 'log_revision'],
       lock: transaction.LOCK.NO_KEY_UPDATE,
       transaction,
     });
-    if (!user) throw createError(401, 'This account no longer exists.');
+    if (!user) throw sessionEnded();
 
     const ledger = ledgerOf(context, userId, transaction);
     const changes = new Map();
@@ -115,3 +117,14 @@ export const writeLog = (context, userId, work) =>
     }
     return result;
   });
+
+/** The way in to each user's log. */
+export const createLogs = (context) => {
+  // A user's writers queue here first. Waiting for the row, they would each hold a connection, and
+  // one busy account could leave none for anybody else.
+  const turns = new AsyncLock({ maxPending: Infinity });
+  return {
+    read: (userId) => ledgerOf(context, userId),
+    write: (userId, work) => turns.acquire(userId, () => writeLog(context, userId, work)),
+  };
+};

@@ -6,7 +6,6 @@ import { LRUCache } from 'lru-cache';
 import { applyChange } from './changes.js';
 import { readFeed } from './feed.js';
 import { awardBadges, badgesOf, biasOf, homeSpotIdsOf } from './learning.js';
-import { ledgerOf, writeLog } from './ledger.js';
 import { presentRecord } from './replies.js';
 
 const CACHED_PROFILES = 2000;
@@ -25,13 +24,11 @@ const findCatch = async (ledger, id) => {
   return fish;
 };
 
-export const createLogbookService = (context, media) => {
-  const { providers, services } = context;
-
+export const createLogbook = ({ services }, { logs, media }) => {
   const profiles = new LRUCache({
     max: CACHED_PROFILES,
     ignoreFetchAbort: true,
-    fetchMethod: async (_key, _stale, { context: ledger }) => ({
+    fetchMethod: async (key, stale, { context: ledger }) => ({
       homeSpotIds: await homeSpotIdsOf(ledger),
       bias: await biasOf(ledger),
     }),
@@ -39,7 +36,7 @@ export const createLogbookService = (context, media) => {
 
   /** Changes a log, and awards in the same transaction whatever that earns. */
   const write = (userId, work) =>
-    writeLog(context, userId, async (writer) => {
+    logs.write(userId, async (writer) => {
       const result = await work(writer);
       if (writer.hasChanges()) await awardBadges(writer);
       return result;
@@ -70,13 +67,13 @@ export const createLogbookService = (context, media) => {
       return results;
     },
 
-    pull: (userId, kinds, since) => readFeed(ledgerOf(context, userId), kinds, since),
+    pull: (userId, kinds, since) => readFeed(logs.read(userId), kinds, since),
 
-    badgesOf: (userId) => badgesOf(ledgerOf(context, userId)),
+    badgesOf: (userId) => badgesOf(logs.read(userId)),
 
     /** Adds the weather. A catch that was moved while the feed answered stays pending. */
     fillConditions: async (userId, id) => {
-      const asked = await findCatch(ledgerOf(context, userId), id);
+      const asked = await findCatch(logs.read(userId), id);
       if (asked.weather) return presentRecord('catches', asked);
 
       const { lat, lon, caught_at: caughtAt } = asked;
@@ -95,10 +92,10 @@ export const createLogbookService = (context, media) => {
      * @returns {Promise<{ homeSpotIds: string[], bias: object[] }>}
      */
     profileOf: (user) =>
-      profiles.fetch(`${user.id} ${user.log_revision}`, { context: ledgerOf(context, user.id) }),
+      profiles.fetch(`${user.id} ${user.log_revision}`, { context: logs.read(user.id) }),
 
     exportOf: async (userId) => {
-      const ledger = ledgerOf(context, userId);
+      const ledger = logs.read(userId);
       const tables = {};
       for (const kind of RECORD_KINDS) {
         const rows = await ledger.findAll(kind, {}, { order: ['created_at', 'id'] });
@@ -111,8 +108,5 @@ export const createLogbookService = (context, media) => {
         personal_bias: await biasOf(ledger),
       };
     },
-
-    /** Call it once the user's row is gone, when no upload can follow. */
-    erasePhotos: (userId) => providers.photos.removeAll(userId),
   };
 };

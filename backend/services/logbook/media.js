@@ -4,7 +4,6 @@ import { DAY_MS, toIso } from '@grassline/rules/time';
 import { recordIdSchema } from '@grassline/rules/validation';
 import createError from 'http-errors';
 import { literal, Op } from 'sequelize';
-import { ledgerOf, writeLog } from './ledger.js';
 import { toPhotoSizes } from './photoSizes.js';
 
 const UNCLAIMED_LIFE_MS = 2 * DAY_MS;
@@ -16,15 +15,14 @@ const UNCLAIMED = {
 const fileNameOf = (photoKey, size) => `${photoKey}.${size}.jpg`;
 
 /** Files change only while the owner's log is held, so none is lost to a sweep or outlives them. */
-export const createMediaService = (context) => {
-  const { clock, models, providers } = context;
-
+export const createMedia = ({ clock, models, providers }, { logs }) => {
   const removeUnclaimed = (userId, where) =>
-    writeLog(context, userId, async (writer) => {
+    logs.write(userId, async (writer) => {
       for (const { key } of await writer.findAll('photos', { ...where, ...UNCLAIMED })) {
         await writer.destroy('photos', { key });
-        for (const size of PHOTO_SIZES)
+        for (const size of PHOTO_SIZES) {
           await providers.photos.remove(userId, fileNameOf(key, size));
+        }
       }
     });
 
@@ -46,7 +44,7 @@ export const createMediaService = (context) => {
     store: async (userId, bytes) => {
       const sizes = await toPhotoSizes(bytes);
       const digest = createHash('sha256').update(bytes).digest('hex');
-      return writeLog(context, userId, async (writer) => {
+      return logs.write(userId, async (writer) => {
         const key = (await writer.find('photos', { digest }))?.key ?? randomUUID();
         await writer.destroy('photos', { key });
         await writer.insert('photos', [{ key, digest, uploaded_at: toIso(writer.nowMs) }]);
@@ -60,7 +58,7 @@ export const createMediaService = (context) => {
     /** A JPEG. Someone else's photo gets the same 404 as one that never existed. */
     readOwned: async (userId, photoKey, size = 'full') => {
       const { data: key } = recordIdSchema.safeParse(photoKey);
-      const photo = key && (await ledgerOf(context, userId).find('photos', { key }));
+      const photo = key && (await logs.read(userId).find('photos', { key }));
       const bytes = photo && (await providers.photos.read(userId, fileNameOf(key, size)));
       if (!bytes) throw createError(404, 'There is no such photo.');
       return bytes;
@@ -68,5 +66,8 @@ export const createMediaService = (context) => {
 
     /** Removes those of these photos that no catch shows any longer. */
     release: (userId, photoKeys) => removeUnclaimed(userId, { key: photoKeys }),
+
+    /** Call it while holding the user's row, so that no upload can follow. */
+    erase: (userId) => providers.photos.removeAll(userId),
   };
 };

@@ -1,5 +1,6 @@
 import { PHOTO_SIDES_PX } from '@grassline/rules/logbook';
 import createError from 'http-errors';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 
 const MAX_MEGAPIXELS = 50;
@@ -12,13 +13,18 @@ const refuseDamaged = () => {
   throw createError(400, 'photo: The image is damaged and cannot be read');
 };
 
+// Node has four threads for images, files and gzip together. Replies need some of them.
+const inTurn = pLimit(2);
+
 const shrink = (bytes, sidePx) =>
-  sharp(bytes, { failOn: 'error' })
-    .autoOrient()
-    .resize(sidePx, sidePx, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    .jpeg({ quality: JPEG_QUALITY })
-    .toBuffer();
+  inTurn(() =>
+    sharp(bytes, { failOn: 'error' })
+      .autoOrient()
+      .resize(sidePx, sidePx, { fit: 'inside', withoutEnlargement: true })
+      .flatten({ background: 'white' })
+      .jpeg({ quality: JPEG_QUALITY })
+      .toBuffer(),
+  );
 
 /** An upload as upright JPEGs, one for each size, with none of its metadata and so no position. */
 export const toPhotoSizes = async (bytes) => {

@@ -1,6 +1,8 @@
 import { once } from 'node:events';
 import { promisify } from 'node:util';
 import { createWeatherFeed } from '@grassline/backend/providers/weather/index.js';
+import { zonesOf } from '@grassline/backend/services/forecast/coverage.js';
+import { REGIONS } from '@grassline/rules/regions';
 import express from 'express';
 import { sampleWeather } from './climate.js';
 import { alertsReply, completeAlert, feature, gridReply, observationsReply } from './replies.js';
@@ -32,7 +34,8 @@ const createFeedApp = (state, clock) => {
     res.json(gridReply(weatherAt(position), clock.nowMs()));
   });
   app.get('/alerts/active', ({ query }, res) => {
-    res.json(alertsReply(state.alerts, query.zone.split(',')));
+    const standing = state.standingAlerts.map((alert) => completeAlert(alert, 0, clock.nowMs()));
+    res.json(alertsReply([...standing, ...state.alerts], query.zone.split(',')));
   });
   app.get('/zones/:type/:id', ({ params }, res) => res.json(feature(params)));
   app.get('/stations/:id/observations', ({ query }, res) => {
@@ -45,7 +48,11 @@ const createFeedApp = (state, clock) => {
 export const startWeatherStandIn = async ({ env, clock }) => {
   if (env.WEATHER_FEED_URL) return { notice: `Weather: live from ${env.WEATHER_FEED_URL}` };
 
-  const state = { wind: null, alerts: [], failure: {}, requests: [] };
+  const advised = env.SAMPLE_ADVISORY_REGION;
+  const standingAlerts = REGIONS[advised] ? [{ geocode: { UGC: [zonesOf(advised)[0]] } }] : [];
+  const extra = REGIONS[advised] ? `, with an advisory in ${REGIONS[advised].name}` : '';
+
+  const state = { wind: null, standingAlerts, alerts: [], failure: {}, requests: [] };
   const server = createFeedApp(state, clock).listen(0, '127.0.0.1');
   await once(server, 'listening');
 
@@ -54,7 +61,7 @@ export const startWeatherStandIn = async ({ env, clock }) => {
     providers: (settings) => ({
       weather: { ...createWeatherFeed({ settings, clock }), isSample: true },
     }),
-    notice: 'Weather: a sample. Set WEATHER_FEED_URL for live wind and advisories.',
+    notice: `Weather: a sample${extra}. Set WEATHER_FEED_URL for live weather.`,
     stop: async () => {
       server.closeAllConnections();
       await promisify(server.close).call(server);
