@@ -18,6 +18,7 @@ import { MOST_MARKERS, MOST_OUTLINES } from '../components/chart/plan/figures.js
 import { openingFocus } from '../components/chart/plan/focus.js';
 import { outlineOf } from '../components/chart/plan/outlines.js';
 import { pickAt } from '../components/chart/plan/picking.js';
+import { planStill } from '../components/chart/plan/planStill.js';
 import { planView } from '../components/chart/plan/planView.js';
 import { createSpotSet } from '../components/chart/plan/spotSet.js';
 import { slotLabels } from '../components/chart/slotLabels.js';
@@ -161,6 +162,19 @@ test('a strip too thin to see from far out is widened, and is true to its edges 
   expect(widthM(3)).toBe(111);
   expect(widthM(130)).toBeGreaterThan(180);
   expect(widthM(300)).toBeGreaterThan(450);
+});
+
+test('a still chart keeps its names whole, and off its subject', () => {
+  const content = withEveryLayer(featuresIn('sarasota'));
+  const piers = content.spots.entries.filter(({ outline }) => outline.spanM === 0);
+  const labels = piers.flatMap(
+    ({ outline }) => planStill(content, outline, { width: 320, height: 200 }).labels,
+  );
+  const isCut = ([left, top, right, bottom]) => left < 0 || top < 0 || right > 320 || bottom > 200;
+  expect(labels.length).toBeGreaterThan(0);
+  expect(labels.filter(({ box }) => isCut(box) || boxesOverlap(box, [150, 90, 170, 110]))).toEqual(
+    [],
+  );
 });
 
 describe('a tap', () => {

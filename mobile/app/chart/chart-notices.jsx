@@ -12,18 +12,19 @@ const LOCATION_NOTICES = {
 };
 
 /**
- * What the angler should know before trusting the chart.
+ * What the angler should know before trusting the chart. Having no signal is normal on the water,
+ * so while there are scores only the title says so.
  *
  * @param {object} props
  * @param {string} props.region
- * @param {import('../../hooks/useForecast.js').Standing} props.standing
+ * @param {ReturnType<import('../../hooks/useForecast.js').useForecast>} props.standing
  * @param {ReturnType<import('./useMyLocation.js').useMyLocation>} props.location
  * @param {(() => void) | null} props.onClearFilters - given when the filters leave no spots
  */
 const ChartNotices = ({ region, standing, location, onClearFilters }) => (
   <View style={styles.notices}>
-    <AdvisoryBanners region={region} isCompact />
-    <StandingNotice standing={standing} />
+    <AdvisoryBanners region={region} isCompact isSlim />
+    {!standing.forecast && <StandingNotice standing={standing} />}
     {location.state && (
       <Notice
         icon="locate-outline"

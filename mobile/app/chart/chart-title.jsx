@@ -11,10 +11,16 @@ import Type from '../../components/ui/Type.jsx';
 import { selectToday } from '../../store/lifecycle.js';
 import RegionSheet from '../shared/region-sheet.jsx';
 
+const TROUBLES = { offline: 'No signal', failed: 'Can’t refresh' };
+
 const describeStanding = ({ forecast, status, computedAtMs, isSample }, today) => {
   if (!forecast) return status === 'loading' ? 'Getting scores…' : 'No scores, so spots are grey';
   const day = dateOf(computedAtMs) < today ? 'yesterday ' : '';
-  return joinFacts([`Last updated ${day}${describeTime(computedAtMs)}`, isSample && 'Sample']);
+  return joinFacts([
+    TROUBLES[status],
+    `Last updated ${day}${describeTime(computedAtMs)}`,
+    isSample && 'Sample',
+  ]);
 };
 
 /**

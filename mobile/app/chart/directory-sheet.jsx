@@ -3,6 +3,7 @@ import { tideTable } from '@grassline/chart/stations.js';
 import { regionAt, REGIONS } from '@grassline/rules/regions';
 import { useState } from 'react';
 import Swatch from '../../components/chart/Swatch.jsx';
+import { joinFacts } from '../../components/places/spotWords.js';
 import ListRow from '../../components/ui/ListRow.jsx';
 import Segments from '../../components/ui/Segments.jsx';
 import Sheet from '../../components/ui/Sheet.jsx';
@@ -42,7 +43,7 @@ const DirectorySheet = ({ region, onClose }) => {
           key={place.id}
           leading={<Swatch kind={kind} />}
           title={place.name}
-          detail={LAUNCH_NAMES[kind] ?? CLOSURE_NAMES[place.rule]}
+          detail={joinFacts([LAUNCH_NAMES[kind], CLOSURE_NAMES[place.rule], place.season])}
           onPress={() => opener.open({ kind, place })}
         />
       ))}

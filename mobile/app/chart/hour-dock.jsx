@@ -15,7 +15,7 @@ import Type from '../../components/ui/Type.jsx';
 import { RADIUS, SHADOWS, SPACE } from '../../config/theme.js';
 import { useShownSlotMs } from '../../hooks/useShownSlotMs.js';
 import { themedStyles } from '../../hooks/useTheme.js';
-import { choiceCleared, slotChosen } from '../../store/forecast/choice.js';
+import { choiceCleared, slotChosen } from '../../store/forecast/index.js';
 import { selectNowMs } from '../../store/lifecycle.js';
 import { selectHasPro } from '../../store/session/index.js';
 import DayPicker from '../shared/day-picker.jsx';
@@ -25,7 +25,7 @@ const DAY_PICKER = <DayPicker />;
 /** `Rising · E 8 mph · Major period`. Tides differ across a region, so far out none is named. */
 const describeHour = (hourly, slot, middle) => {
   const tide = middle && hourly?.views[slot].tideOf(middle.spotId);
-  if (!tide) return hourly ? ' ' : 'No scores for this hour';
+  if (!tide) return hourly ? '' : 'No scores yet';
   const { moonEvent, light } = hourly.breakdownOf(middle.spotId, slot);
   return joinFacts([
     middle.isClose && TIDE_PHASE_NAMES[tide.phase],
@@ -67,7 +67,7 @@ const Hours = ({ forecast, slotsMs, nowMs, spots, middle }) => {
 
   const scores = useMemo(() => {
     // Reading every hour now leaves a scrub nothing to add up.
-    hourly?.views.forEach(spots.scoresIn);
+    hourly?.views.forEach((view) => spots.scoresIn(view));
     return hourly?.shapeOf(spots.entries.map(({ spot }) => spot.id)) ?? null;
   }, [hourly, spots]);
 

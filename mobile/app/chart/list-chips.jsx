@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import Chip from '../../components/ui/Chip.jsx';
 import ChipRow from '../../components/ui/ChipRow.jsx';
@@ -25,7 +26,7 @@ const ListChips = ({ forecast, spots, view, wantsShelter, onWantShelter }) => {
   };
 
   return (
-    <ChipRow style={{ columnGap: 6, rowGap: 0 }}>
+    <ChipRow style={styles.row}>
       {hourly && hourChip('Best hour', bestMs)}
       {hourChip(isToday ? 'Tonight' : 'Evening', tonightMs)}
       <Chip
@@ -37,5 +38,9 @@ const ListChips = ({ forecast, spots, view, wantsShelter, onWantShelter }) => {
     </ChipRow>
   );
 };
+
+const styles = StyleSheet.create({
+  row: { columnGap: 6, rowGap: 0 },
+});
 
 export default ListChips;

@@ -9,12 +9,13 @@ import Notice from '../../components/ui/Notice.jsx';
 import Sheet from '../../components/ui/Sheet.jsx';
 import Tag from '../../components/ui/Tag.jsx';
 import Type from '../../components/ui/Type.jsx';
-import { SPACE } from '../../config/theme.js';
+import { RADIUS, SPACE } from '../../config/theme.js';
 import { useAdvisories } from '../../hooks/useAdvisories.js';
+import { useColors } from '../../hooks/useTheme.js';
 import { withZone } from '../../services/device/zone.js';
 import { selectNowMs } from '../../store/lifecycle.js';
 
-const Banner = ({ advisory, isSample, othersCount = 0, onPress }) => {
+const Banner = ({ advisory, isSample, othersCount = 0, ...rest }) => {
   const nowMs = useSelector(selectNowMs);
   return (
     <Notice
@@ -26,8 +27,19 @@ const Banner = ({ advisory, isSample, othersCount = 0, onPress }) => {
         othersCount > 0 && `${othersCount} more`,
         isSample && 'Sample',
       ])}
-      onPress={onPress}
+      {...rest}
     />
+  );
+};
+
+const Unavailable = ({ isSlim }) => {
+  const { warningGround: backgroundColor, warningEdge: borderColor } = useColors();
+  return isSlim ? (
+    <Type variant="tag" tone="warning" style={[styles.strip, { backgroundColor, borderColor }]}>
+      {ADVISORIES_UNAVAILABLE}
+    </Type>
+  ) : (
+    <Notice kind="warning" icon="cloud-offline-outline" lead={ADVISORIES_UNAVAILABLE} />
   );
 };
 
@@ -47,8 +59,9 @@ const QuietLine = ({ isChecked, isSample, style }) => (
  * @param {object} props
  * @param {string} props.region
  * @param {boolean} [props.isCompact] - one banner for them all, and nothing when there are none
+ * @param {boolean} [props.isSlim] - takes as little height as it can, for use over the chart
  */
-const AdvisoryBanners = ({ region, isCompact = false, style }) => {
+const AdvisoryBanners = ({ region, isCompact = false, isSlim = false, style }) => {
   const { advisories, status, isSample } = useAdvisories(region);
   const [opened, setOpened] = useState([]);
 
@@ -67,11 +80,10 @@ const AdvisoryBanners = ({ region, isCompact = false, style }) => {
           isSample={isSample}
           othersCount={advisories.length - shown.length}
           onPress={() => setOpened(isCompact ? advisories : [advisory])}
+          style={isSlim && styles.slim}
         />
       ))}
-      {status === 'unavailable' && (
-        <Notice kind="warning" icon="cloud-offline-outline" lead={ADVISORIES_UNAVAILABLE} />
-      )}
+      {status === 'unavailable' && <Unavailable isSlim={isSlim} />}
       <Sheet
         isOpen={opened.length > 0}
         title={opened.length > 1 ? 'Advisories' : 'Advisory'}
@@ -90,6 +102,15 @@ const AdvisoryBanners = ({ region, isCompact = false, style }) => {
 
 const styles = StyleSheet.create({
   banners: { gap: SPACE.sm },
+  slim: { paddingVertical: SPACE.xs },
+  strip: {
+    alignSelf: 'flex-start',
+    overflow: 'hidden',
+    paddingVertical: SPACE.xs,
+    paddingHorizontal: SPACE.sm,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+  },
   quiet: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 22 },
   quietWords: { flexShrink: 1 },
 });

@@ -36,6 +36,7 @@ import { usePlaceOpener } from '../chart/usePlaceOpener.js';
 import { NO_KINDS, useSpotFilters } from '../chart/useSpotFilters.js';
 
 const WIDE_PT = 860;
+const SHORT_PT = 700;
 
 /** The region and the spot at the middle of the chart. */
 const useMiddle = (camera, atlas) =>
@@ -79,6 +80,7 @@ const ChartTab = () => {
   const opener = usePlaceOpener();
 
   const isWide = width >= WIDE_PT;
+  const isShort = height < SHORT_PT;
   const [wantsList, setWantsList] = useState(false);
   const openList = useCallback(() => setWantsList(true), []);
   const closeList = useCallback(() => setWantsList(false), []);
@@ -98,12 +100,14 @@ const ChartTab = () => {
   const top = (
     <>
       <FilterChips filters={filters} onChange={changeFilters} onSearch={openList} />
-      <ChartNotices
-        region={region}
-        standing={standing}
-        location={location}
-        onClearFilters={atlas && spotCount === 0 ? () => changeFilters(NO_KINDS) : null}
-      />
+      {!(isListOverChart && isShort) && (
+        <ChartNotices
+          region={region}
+          standing={standing}
+          location={location}
+          onClearFilters={atlas && spotCount === 0 ? () => changeFilters(NO_KINDS) : null}
+        />
+      )}
     </>
   );
   const buttons = !isListOverChart && (
@@ -136,7 +140,12 @@ const ChartTab = () => {
           style={[styles.panel, { height: height * 0.43 }]}
         />
       ) : (
-        <ChartLegend layers={layers} region={region} mPerPt={rest.camera?.mPerPt} />
+        <ChartLegend
+          layers={layers}
+          region={region}
+          mPerPt={rest.camera?.mPerPt}
+          isBrief={isShort}
+        />
       )}
       <HourDock date={date} forecast={forecast} spots={spots} middle={middle} />
     </>
@@ -176,7 +185,7 @@ const ChartTab = () => {
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1 },
   body: { flex: 1, flexDirection: 'row', backgroundColor: colors.water },
-  credit: { alignSelf: 'flex-end' },
+  credit: { alignSelf: 'flex-end', flexShrink: 0 },
   nextDoor: { alignSelf: 'center' },
   panel: {
     flexShrink: 1,

@@ -4,7 +4,7 @@ import { RADIUS, SPACE } from '../../config/theme.js';
 import { themedStyles } from '../../hooks/useTheme.js';
 import Type from '../ui/Type.jsx';
 import CoastCredit from './CoastCredit.jsx';
-import { describeLayer, LAYERS } from './layers.js';
+import { describeLayer, LAYERS, NO_SURVEY } from './layers.js';
 import { scaleBarAt } from './plan/scale.js';
 import ScoreRamp from './ScoreRamp.jsx';
 import Swatch from './Swatch.jsx';
@@ -26,12 +26,16 @@ const ScaleBar = ({ mPerPt }) => {
 };
 
 /**
- * The foot of the chart: the habitat shown, the score colours, the scale and the credit.
- * @param {{ layers: string[], region: string, mPerPt?: number }} props
+ * The foot of the chart: the habitat shown, the score colours, the scale and the credit. When
+ * `isBrief`, it speaks of habitat only where there is no survey.
+ *
+ * @param {{ layers: string[], region: string, mPerPt?: number, isBrief: boolean }} props
  */
-const ChartLegend = ({ layers, region, mPerPt }) => {
+const ChartLegend = ({ layers, region, mPerPt, isBrief }) => {
   const styles = useStyles();
-  const explained = EXPLAINED_LAYERS.filter((layer) => layers.includes(layer));
+  const explained = EXPLAINED_LAYERS.filter(
+    (layer) => layers.includes(layer) && (!isBrief || describeLayer(layer, region) === NO_SURVEY),
+  );
   return (
     <View style={styles.legend}>
       {explained.length > 0 && (

@@ -8,18 +8,15 @@ import { SPACE } from '../../config/theme.js';
 import { regionAtlases } from '../../services/atlases.js';
 import ChartDrawing from './ChartDrawing.jsx';
 import CoastCredit from './CoastCredit.jsx';
-import { boxAround, loosenBox } from './plan/boxes.js';
-import { fitCamera } from './plan/camera.js';
+import { boxAround } from './plan/boxes.js';
 import { outlineOf } from './plan/outlines.js';
-import { NO_INSETS, planView } from './plan/planView.js';
+import { planStill } from './plan/planStill.js';
 import PositionPin from './PositionPin.jsx';
 import SpotLayer from './SpotLayer.jsx';
 import { useChartColors } from './useChartColors.js';
 import { useSize } from './useSize.js';
 import { usePlainChart } from './usePlainChart.js';
 
-const LEAST_SPAN_M = 1300;
-const ROOM_AROUND = 1.4;
 const NEIGHBOUR_OPACITY = 0.4;
 const POINT_RADIUS_PT = 7;
 
@@ -62,11 +59,9 @@ const MiniChart = ({ spotId, position, view = null, heightPt }) => {
   const { lat, lon } = position ?? {};
 
   const plan = useMemo(() => {
-    const box =
-      lat === undefined ? feature && outlineOf(feature).box : boxAround(project({ lat, lon }), 0);
-    if (!coast || !size || !box) return null;
-    const camera = fitCamera(loosenBox(box, ROOM_AROUND, LEAST_SPAN_M), size, NO_INSETS);
-    return planView(coast.content, { camera, size });
+    const pin = lat === undefined ? null : project({ lat, lon });
+    const subject = pin ? { anchor: pin, box: boxAround(pin, 0) } : feature && outlineOf(feature);
+    return coast && size && subject ? planStill(coast.content, subject, size) : null;
   }, [coast, size, feature, lat, lon]);
 
   return (

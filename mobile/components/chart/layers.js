@@ -26,10 +26,12 @@ export const LAYERS = {
   catches: { name: 'My catches', swatch: 'catch', hint: 'Only you can see them' },
 };
 
+export const NO_SURVEY = 'No survey data in this build';
+
 /** What a layer shows in a region. A blank on the chart must never pass for "none there". */
 export const describeLayer = (layer, region, survey = surveys[layer]) => {
   if (!survey) return LAYERS[layer].hint;
-  if (survey.unsurveyed_regions.includes(region)) return 'No survey data in this build';
+  if (survey.unsurveyed_regions.includes(region)) return NO_SURVEY;
   const shown = `${LAYERS[layer].shown[survey.origin]}, ${[...new Set(survey.survey_years)].join('–')}`;
   return survey.partly_surveyed_regions.includes(region)
     ? `${shown}, part of this region only`

@@ -14,6 +14,9 @@ export const touchesAny = (things, box) => things.some((thing) => boxesOverlap(t
 
 export const boxHolds = (box, { x, y }) => x >= box[0] && x <= box[2] && y >= box[1] && y <= box[3];
 
+export const boxSurrounds = (outer, inner) =>
+  inner[0] >= outer[0] && inner[1] >= outer[1] && inner[2] <= outer[2] && inner[3] <= outer[3];
+
 export const middleOfBox = (box) => ({ x: (box[0] + box[2]) / 2, y: (box[1] + box[3]) / 2 });
 
 export const joinBoxes = (boxes) =>

@@ -1,5 +1,5 @@
 import { projectBounds } from '@grassline/chart/drawing.js';
-import { boxAround, middleOfBox } from './boxes.js';
+import { boxAround, boxSurrounds, middleOfBox } from './boxes.js';
 
 /**
  * @typedef {{ x: number, y: number, mPerPt: number }} Camera - the point of the drawing plane at
@@ -81,9 +81,6 @@ export const fitCamera = (box, size, { top, bottom }) => {
 };
 
 /** Whether a drawing made for one camera still fills the screen, sharply enough, under another. */
-export const stillServes = (drawn, live, size, marginPt) => {
-  const [left, top, right, bottom] = boxInView(drawn, size, marginPt);
-  const seen = boxInView(live, size, 0);
-  const isCovered = seen[0] >= left && seen[1] >= top && seen[2] <= right && seen[3] <= bottom;
-  return isCovered && drawn.mPerPt / live.mPerPt <= GREATEST_STRETCH;
-};
+export const stillServes = (drawn, live, size, marginPt) =>
+  boxSurrounds(boxInView(drawn, size, marginPt), boxInView(live, size, 0)) &&
+  drawn.mPerPt / live.mPerPt <= GREATEST_STRETCH;
