@@ -22,6 +22,11 @@ const CANAL_WIDTH_M = 80;
 const LOOK_BEYOND_M = 300;
 const NARROWEST_MOUTH_M2 = 40;
 
+const NECK_SHARE = 0.7;
+const BEYOND_NECK_RATIO = 1.5;
+const WIDER_RATIO = 1.7;
+const SLACK_M = 30;
+
 /** A cove's name may be printed just outside it, so the largest piece stands in. */
 const pieceAt = (shape, point) => {
   const pieces = piecesOf(shape);
@@ -92,10 +97,10 @@ const waterOutside = (board, centre, reachM) => {
   const { clearanceM } = board.sea;
   const ownM = clearanceM(centre);
   const zone = new Set(reachable(centre, reachM + LOOK_BEYOND_M, board.isFree));
+  const widestAllowedM = (neckM) =>
+    SLACK_M + (neckM < NECK_SHARE * ownM ? BEYOND_NECK_RATIO * neckM : WIDER_RATIO * ownM);
   const hearts = [...bottlenecks(board.sea, centre, zone)]
-    .filter(
-      ([cell, neckM]) => clearanceM(cell) > (neckM < 0.7 * ownM ? 1.5 * neckM : 1.7 * ownM) + 30,
-    )
+    .filter(([cell, neckM]) => clearanceM(cell) > widestAllowedM(neckM))
     .map(([cell]) => ({ cell, limitM: clearanceM(cell) + 1.5 * CELL_M, owner: 'outside' }));
   const beyondCentre = (cell) => zone.has(cell) && cellGapM(cell, centre) > ownM;
   return new Set(spread(hearts, beyondCentre).get('outside'));

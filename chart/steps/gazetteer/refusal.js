@@ -5,12 +5,13 @@ export class Refusal extends Error {
   }
 }
 
-/** Runs a command, and prints a refusal without a stack trace. */
+/** Runs a command, and prints a refusal or a mistyped option or path without a stack trace. */
 export const runCommand = async (command) => {
   try {
     await command();
   } catch (error) {
-    if (!(error instanceof Refusal)) throw error;
+    const isMistyped = /^(ERR_PARSE_ARGS|ENOENT)/.test(error.code);
+    if (!(error instanceof Refusal || isMistyped)) throw error;
     console.error(error.message);
     process.exitCode = 1;
   }

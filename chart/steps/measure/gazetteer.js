@@ -87,7 +87,7 @@ export const measureGazetteer = (sea, sources, gazetteer, report) => {
 
   report('Reading the surveys and inventories');
   const surveys = loadSurveys(sources);
-  const launches = update(gazetteer.launches, readLaunches(sources));
+  const launches = readLaunches(sources);
   // A reef that is left out as a spot stays in the reef layer.
   const reefs = mergeRows(gazetteer.reefs, readReefs(sources), noteDifference);
   const entrances = readEntrances(sea, sources, launches).filter(draft.isWanted);
@@ -127,7 +127,7 @@ export const measureGazetteer = (sea, sources, gazetteer, report) => {
       spots.flatMap(([place, cut]) => findAccess(sea, place, cut, entrances) ?? []),
     ),
     status: update(gazetteer.status, readStatuses(sources)),
-    launches: northToSouth(launches),
+    launches: northToSouth(update(gazetteer.launches, launches)),
     reefs: northToSouth(reefs),
   };
 };

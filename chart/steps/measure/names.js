@@ -22,8 +22,8 @@ const PASS_NAME = / (Pass|Inlet|Cut|Cutoff|Channel|Narrows)$/;
 
 const localSpelling = (name) => name.replace(/^Saint /, 'St. ');
 
-/** Every current name in the federal gazetteer, towns included. */
-export const readNames = (sources) =>
+/** Every current name in the federal gazetteer. */
+const readNames = (sources) =>
   sources
     .table('places/place-names')
     .filter(({ historical }) => historical === '0')

@@ -1,8 +1,7 @@
 import { greatest, least, max, min, range } from 'd3-array';
 import { snap } from '../cut/board.js';
 import { facesGulf } from '../cut/exposure.js';
-import { islandOf } from '../cut/strips.js';
-import { Refusal } from '../gazetteer/refusal.js';
+import { smallIslandAt } from '../cut/strips.js';
 import { cellAt, cellGapM, centreOf, reachable } from '../water/grid.js';
 import { areaM2, middleOf, pointAlong, thinLine, toPosition } from '../water/shapes.js';
 
@@ -47,8 +46,8 @@ const followChannel = (sea, start, turnDeg) => {
       range(courseDeg - SHARPEST_BEND_DEG, courseDeg + SHARPEST_BEND_DEG + 1, 10),
     );
     const throatM = min(crossings, ({ widthM }) => widthM);
-    if (!sea.isWater(cellAt(ahead)) || next.widthM >= Math.min(WIDEST_PASS_M, 1.4 * throatM + 160))
-      break;
+    const hasOpenedOut = next.widthM >= Math.min(WIDEST_PASS_M, 1.4 * throatM + 160);
+    if (hasOpenedOut || !sea.isWater(cellAt(ahead))) break;
     crossings.push(next);
   }
   return crossings;
@@ -88,8 +87,7 @@ const sizeBay = (sea, place) => {
 };
 
 const sizeKey = (sea, place) => {
-  const island = islandOf(sea, place);
-  if (!island) throw new Refusal('The coast has no small island here');
+  const island = smallIslandAt(sea, place);
   const isGroup = /(Keys|Islands|Rocks)$/.test(place.name);
   return {
     length_m: isGroup ? 1200 : 0,

@@ -22,7 +22,7 @@ const DEPTH_GRIDS = ['tampa-bay', 'lemon-bay', 'pine-island-sound', 'estero-bay'
 const BOTTOM = { shallows: 1, likelyGrass: 2, grass2020: 3, grass2024: 4 };
 
 /** @returns {(box: number[]) => object[]} the features near a box, each with its `shape` */
-export const indexFeatures = (features) => {
+const indexFeatures = (features) => {
   const shaped = features.map(({ properties, geometry }) => ({
     ...properties,
     shape: toShape(geometry),

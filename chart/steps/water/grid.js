@@ -46,7 +46,7 @@ export const cellGapM = (a, b) =>
   Math.sqrt((columnOf(a) - columnOf(b)) ** 2 + (rowOf(a) - rowOf(b)) ** 2) * CELL_M;
 
 /** The cells whose centres lie in a shape, as runs of `[first, afterLast]`. */
-export const runsIn = (shape) => {
+const runsIn = (shape) => {
   const crossings = [];
   for (const ring of shape) {
     ring.forEach((to, i) => {

@@ -1,1 +1,0 @@
-export { regionAt } from '@grassline/rules/regions';
