@@ -210,6 +210,10 @@ test('layers, my location, and taps on a station and on closed water', async ({
     await expect(chart(page).getByTestId(drawn)).toBeVisible();
   }
 
+  await context.grantPermissions([]);
+  await button(page, 'My location').click();
+  await expect(shownText(page, 'Location is off.')).toBeVisible();
+
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation({ latitude: 39.7, longitude: -105 });
   await button(page, 'My location').click();
@@ -254,5 +258,10 @@ test('with no scores the spots are grey and the chart says why, in a wide window
   await retry.click();
   await expect(scorePins(page).first()).toBeVisible();
   await expect(heading(rankedList(page), 'Best spots')).toBeVisible();
+
+  await page.context().setOffline(true);
+  await expect(shownText(page, /No signal · Last updated/)).toBeVisible();
+  await expect(shownText(page, 'Advisories unavailable')).toBeVisible();
+  await expect(scorePins(page).first()).toBeVisible();
   await expectAccessible(page);
 });

@@ -164,6 +164,16 @@ test('a strip too thin to see from far out is widened, and is true to its edges 
   expect(widthM(300)).toBeGreaterThan(450);
 });
 
+test('a place’s name gives way to the angler’s own catch', () => {
+  const bay = places.find(({ name }) => name === 'Tampa Bay');
+  const plan = planAround(
+    { ...withEveryLayer([]), marks: [{ kind: 'catch', place: bay }] },
+    bay,
+    130,
+  );
+  expect(plan.marks).toMatchObject([{ kind: 'catch', ...MIDDLE }]);
+});
+
 test('a still chart keeps its names whole, and off its subject', () => {
   const content = withEveryLayer(featuresIn('sarasota'));
   const piers = content.spots.entries.filter(({ outline }) => outline.spanM === 0);

@@ -3,6 +3,7 @@ import { tideTable } from '@grassline/chart/stations.js';
 import { regionAt, REGIONS } from '@grassline/rules/regions';
 import { useState } from 'react';
 import Swatch from '../../components/chart/Swatch.jsx';
+import { LAUNCH_KINDS } from '../../components/places/accessWords.js';
 import { joinFacts } from '../../components/places/spotWords.js';
 import ListRow from '../../components/ui/ListRow.jsx';
 import Segments from '../../components/ui/Segments.jsx';
@@ -18,7 +19,6 @@ const SECTIONS = [
   { value: 'reef', label: 'Reefs' },
   { value: 'closed', label: 'Closed water' },
 ];
-const LAUNCH_NAMES = { ramp: 'Boat ramp', paddle: 'Paddle launch' };
 
 /** The chart's symbols as lists from north to south, for those who cannot see or find them. */
 const DirectorySheet = ({ region, onClose }) => {
@@ -43,7 +43,7 @@ const DirectorySheet = ({ region, onClose }) => {
           key={place.id}
           leading={<Swatch kind={kind} />}
           title={place.name}
-          detail={joinFacts([LAUNCH_NAMES[kind], CLOSURE_NAMES[place.rule], place.season])}
+          detail={joinFacts([LAUNCH_KINDS[kind]?.name, CLOSURE_NAMES[place.rule], place.season])}
           onPress={() => opener.open({ kind, place })}
         />
       ))}

@@ -67,7 +67,7 @@ const Ranking = memo(function Ranking({ view, onClose, ...props }) {
   return (
     <>
       <View style={styles.head}>
-        <View style={styles.words}>
+        <View style={styles.fill}>
           <Type variant="cardTitle" isHeading maxFontSizeMultiplier={1.3}>
             {isScored ? `Best ${kind}` : `All ${kind}`}
           </Type>
@@ -110,11 +110,11 @@ const Ranking = memo(function Ranking({ view, onClose, ...props }) {
  * @param {(found: { kind: string, place: object }) => void} props.onOpen
  * @param {() => void} [props.onClose]
  */
-const RankedList = ({ style, ...props }) => {
+const RankedList = (props) => {
   // The list trails the finger, so that sorting it never holds up the chart.
   const view = useDeferredValue(useShownView(props.forecast));
   return (
-    <View role="region" aria-label="Ranked spots" style={style}>
+    <View role="region" aria-label="Ranked spots" style={styles.fill}>
       <Ranking view={view} {...props} />
     </View>
   );
@@ -127,7 +127,7 @@ const styles = StyleSheet.create({
     paddingTop: SPACE.xs,
     paddingLeft: SPACE.md,
   },
-  words: { flex: 1 },
+  fill: { flex: 1 },
   rows: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
 });
 

@@ -9,6 +9,7 @@ import { regionAtlases } from '../../services/atlases.js';
 import { baseChart, habitatChart } from '../../services/chartData.js';
 import { selectCatches, selectHomeSpotIds } from '../../store/logbook/index.js';
 
+// A lazy value that already holds nothing, and so never loads.
 const NOT_WANTED = { current: undefined };
 
 const launchesOf = (kind) => launches.filter((launch) => launch.kind === kind);

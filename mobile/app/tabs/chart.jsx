@@ -8,18 +8,16 @@ import { useSelector, useStore } from 'react-redux';
 import ChartCanvas from '../../components/chart/ChartCanvas.jsx';
 import ChartFrame from '../../components/chart/ChartFrame.jsx';
 import ChartLegend from '../../components/chart/ChartLegend.jsx';
-import CoastCredit from '../../components/chart/CoastCredit.jsx';
 import { isClose } from '../../components/chart/plan/camera.js';
 import { focusAround } from '../../components/chart/plan/focus.js';
 import { pickAt } from '../../components/chart/plan/picking.js';
-import Chip from '../../components/ui/Chip.jsx';
 import TitleBar from '../../components/ui/TitleBar.jsx';
-import { RADIUS, SHADOWS } from '../../config/theme.js';
 import { useForecast } from '../../hooks/useForecast.js';
 import { themedStyles } from '../../hooks/useTheme.js';
 import { selectChosenDate, selectChosenSlotMs } from '../../store/forecast/index.js';
 import { selectLayers, selectRegion } from '../../store/preferences.js';
 import ChartButtons from '../chart/chart-buttons.jsx';
+import { ListPanel, NextRegionChip } from '../chart/chart-foot.jsx';
 import ChartNotices from '../chart/chart-notices.jsx';
 import ChartTitle from '../chart/chart-title.jsx';
 import FilterChips from '../chart/filter-chips.jsx';
@@ -121,24 +119,9 @@ const ChartTab = () => {
   );
   const bottom = (
     <>
-      {isNextDoor && !isListOverChart && (
-        <View style={styles.nextDoor}>
-          <Chip
-            isFloating
-            isSelected
-            icon="swap-vertical"
-            label={`Show ${REGIONS[middle.region].name} spots`}
-            onPress={() => visit(middle.region)}
-          />
-        </View>
-      )}
-      {isListOverChart && <CoastCredit style={styles.credit} />}
+      {isNextDoor && !isListOverChart && <NextRegionChip region={middle.region} onVisit={visit} />}
       {isListOverChart ? (
-        <RankedList
-          {...list}
-          onClose={closeList}
-          style={[styles.panel, { height: height * 0.43 }]}
-        />
+        <ListPanel {...list} onClose={closeList} />
       ) : (
         <ChartLegend
           layers={layers}
@@ -173,9 +156,7 @@ const ChartTab = () => {
             </ChartCanvas>
           )}
         </ChartFrame>
-        {isWide && (
-          <View style={styles.side}>{atlas && <RankedList {...list} style={styles.screen} />}</View>
-        )}
+        {isWide && <View style={styles.side}>{atlas && <RankedList {...list} />}</View>}
       </View>
       <PlaceSheet opener={opener} />
     </View>
@@ -185,15 +166,6 @@ const ChartTab = () => {
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1 },
   body: { flex: 1, flexDirection: 'row', backgroundColor: colors.water },
-  credit: { alignSelf: 'flex-end', flexShrink: 0 },
-  nextDoor: { alignSelf: 'center' },
-  panel: {
-    flexShrink: 1,
-    overflow: 'hidden',
-    borderRadius: RADIUS.card,
-    backgroundColor: colors.surface,
-    ...SHADOWS.floating,
-  },
   side: {
     width: 380,
     borderLeftWidth: 1,

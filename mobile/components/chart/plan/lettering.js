@@ -117,7 +117,7 @@ const createSheet = ({ camera, size, box }, figures) => {
 };
 
 /**
- * Places symbols and names so that none collide: home waters, the chief place names,
+ * Places symbols and names so that none collide: the angler's own, the chief place names,
  * the layers' symbols, lesser names, and close in the names of spots.
  *
  * @param {{ places: object[], marks: { kind: string, place: object }[], spots: object }} content
@@ -126,15 +126,15 @@ const createSheet = ({ camera, size, box }, figures) => {
 export const planLettering = ({ places, marks, spots }, figures, frame) => {
   const { addMark, addLabel, ...sheet } = createSheet(frame, figures);
   const { mPerPt } = frame.camera;
-  const isHome = ({ kind }) => kind === 'home';
+  const isOwn = ({ kind }) => kind === 'home' || kind === 'catch';
   const addPlaces = (rank) =>
     places
       .filter((place) => place.rank === rank && mPerPt <= RANK_REACH_M_PER_PT[rank])
       .forEach((place) => addLabel(place.name, place.kind, project(place)));
 
-  marks.filter(isHome).forEach(addMark);
+  marks.filter(isOwn).forEach(addMark);
   addPlaces(1);
-  marks.filter((mark) => !isHome(mark)).forEach(addMark);
+  marks.filter((mark) => !isOwn(mark)).forEach(addMark);
   [2, 3].forEach(addPlaces);
 
   if (mPerPt > SPOT_NAME_REACH_M_PER_PT) return sheet;
