@@ -6,7 +6,7 @@ import { waitAtMost } from './utils/waiting.js';
  * @property {string} name
  * @property {string} schedule - a cron pattern, in UTC
  * @property {boolean} [runsAtStart] - every process also runs it before it takes requests
- * @property {() => Promise<void>} run
+ * @property {(stopping: AbortSignal) => Promise<void>} run
  */
 
 const START_WAIT_MS = 5000;
@@ -22,9 +22,12 @@ const cronItemOf = ({ name, schedule }) => ({
 /** Runs scheduled work through PostgreSQL, so that each run happens in just one API process. */
 export const startJobs = async ({ settings, log, services }) => {
   const jobs = Object.values(services).flatMap((service) => service.jobs ?? []);
+  const stopping = new AbortController();
   // The next scheduled run is the retry. The queue would keep a failed one for good.
   const attempt = (job) =>
-    job.run().catch(({ message, stack }) => log.error(`${job.name} failed: ${message}`, { stack }));
+    job
+      .run(stopping.signal)
+      .catch(({ message, stack }) => log.error(`${job.name} failed: ${message}`, { stack }));
 
   const runner = await run({
     connectionString: settings.DATABASE_URL,
@@ -40,5 +43,10 @@ export const startJobs = async ({ settings, log, services }) => {
   const firstRuns = jobs.filter(({ runsAtStart }) => runsAtStart).map(attempt);
   await waitAtMost(START_WAIT_MS, firstRuns);
 
-  return { stop: () => waitAtMost(STOP_WAIT_MS, [runner.stop(), ...firstRuns]) };
+  return {
+    stop: () => {
+      stopping.abort();
+      return waitAtMost(STOP_WAIT_MS, [runner.stop(), ...firstRuns]);
+    },
+  };
 };

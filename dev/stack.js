@@ -13,7 +13,7 @@ import { startWeatherStandIn } from './stand-ins/weather/index.js';
  * @property {() => Promise<void>} [stop]
  */
 
-const DEVELOPMENT_ENV = {
+export const DEVELOPMENT_ENV = {
   // A phrase, so that production refuses it.
   TOKEN_SECRET: 'a secret for development, which signs nothing of value',
   MAIL_FROM: 'Grassline <hello@grassline.example>',

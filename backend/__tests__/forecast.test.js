@@ -74,7 +74,7 @@ describe('the chart', () => {
   });
 
   test('tides run 48 hours from local midnight, above mean lower low water', async () => {
-    const { points, turns } = await read(TIDES);
+    const { points, turns } = await read(`${TIDES}?date=`);
     expect([points[0].time, points.at(-1).time]).toEqual([
       '2027-01-09T05:00:00.000Z',
       '2027-01-11T05:00:00.000Z',
@@ -124,7 +124,7 @@ describe('scores', () => {
     const [full, ...others] = [
       await read(SCORES, pro),
       await read(SCORES, free),
-      await read(SCORES),
+      await read(`${SCORES}&date=`),
     ];
     expect(full).toMatchObject({ region: 'tampa_bay', date: '2027-01-09', is_sample: true });
     expect(full.hours).toHaveLength(24);

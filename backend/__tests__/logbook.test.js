@@ -2,12 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { atlas } from '@grassline/chart/atlas.js';
 import { createMember } from '@grassline/dev/logins.js';
 import { startTestStack } from '@grassline/dev/test-stack.js';
+import { createAtlas } from '@grassline/rules/spots';
 import { toIso } from '@grassline/rules/time';
 import { RECORD_FIELDS, RECORD_KINDS } from '@grassline/rules/validation';
 import { jest } from '@jest/globals';
 import fc from 'fast-check';
 import supertest from 'supertest';
-import { startRuntime } from '../runtime.js';
+import { apiFor, startTwin, times } from './support/calls.js';
 
 const flat = atlas.spots.find(({ type }) => type === 'flat');
 const FISH = {
@@ -27,8 +28,6 @@ const VALID = {
 let stack;
 let member;
 let api;
-const apiFor = ({ token }, address = stack.address) =>
-  supertest.agent(address).auth(token, { type: 'bearer' });
 
 beforeAll(async () => {
   stack = await startTestStack();
@@ -36,7 +35,7 @@ beforeAll(async () => {
 beforeEach(async () => {
   stack.clock.set('2027-01-09T20:00:00Z');
   member = await createMember(stack);
-  api = apiFor(member);
+  api = apiFor(stack, member);
 });
 afterEach(() => jest.restoreAllMocks());
 afterAll(() => stack.stop());
@@ -73,6 +72,44 @@ test('a plain PUT is given its spot and trip, and a replay changes nothing', asy
   await put('catches', { lat: 26 }, fish.id).expect(400, /lon: /);
 });
 
+test('a catch sent back whole is edited as if only its changes had been sent', async () => {
+  const isOwnCentre = (spot) => atlas.spotAt(spot) === spot;
+  const neighbourOf = (spot) => {
+    const alone = createAtlas([atlas.feature(spot.id)]);
+    return atlas.spots.find((other) => other !== spot && alone.spotAt(other) && isOwnCentre(other));
+  };
+  const from = atlas.spots.find((spot) => isOwnCentre(spot) && neighbourOf(spot));
+  const to = neighbourOf(from);
+  const identified = { species_source: 'ai', ai_confidence: 0.9 };
+  const { body: fish } = await fill(
+    await create('catches', { ...identified, lat: from.lat, lon: from.lon }),
+  );
+  const sendBack = async (edit) =>
+    (await put('catches', { ...fish, ...edit }, fish.id).expect(200)).body;
+
+  expect(await sendBack({ notes: 'Dock light', caught_at: '2027-01-09T07:00-05:00' })).toEqual({
+    ...fish,
+    notes: 'Dock light',
+    updated_at: expect.any(String),
+  });
+  expect(await sendBack({ species: 'jack', lat: to.lat, lon: to.lon })).toMatchObject({
+    species_source: 'user',
+    ai_confidence: null,
+    spot_id: to.id,
+    conditions_status: 'pending',
+  });
+});
+
+test('one member’s waiting writes leave connections for everyone else', async () => {
+  const { logbook } = stack.context.services;
+  const other = apiFor(stack, await createMember(stack));
+  const othersWrite = () => other.put(`/gear/${randomUUID()}`).send(VALID.gear).expect(200);
+  await Promise.all([
+    logbook.write(member.user.id, othersWrite),
+    ...times(30, () => logbook.write(member.user.id, () => {})),
+  ]);
+});
+
 test('deletions are tombstones that beat edits, and keep what referred to them', async () => {
   const [boat, gear] = [await create('boats'), await create('gear')];
   const trip = await create('trips', { boat_id: boat.id });
@@ -82,7 +119,7 @@ test('deletions are tombstones that beat edits, and keep what referred to them',
   await api.delete(`/boats/${boat.id}`).expect(204);
   expect((await list('trips', cursor)).items).toMatchObject([{ id: trip.id, boat_id: null }]);
   await api.delete(`/gear/${gear.id}`).expect(204);
-  await api.delete(`/trips/${trip.id}`).expect(204);
+  await put('trips', { deleted: true }, trip.id).expect(200, { id: trip.id, deleted: true });
   expect((await list('catches', cursor)).items).toMatchObject([
     { id: fish.id, trip_id: null, gear_id: null },
   ]);
@@ -95,7 +132,7 @@ test('deletions are tombstones that beat edits, and keep what referred to them',
 test('nobody reads or changes another member’s log, even knowing its ids', async () => {
   const fish = await create('catches');
   const { cursor } = await list('catches');
-  const other = apiFor(await createMember(stack));
+  const other = apiFor(stack, await createMember(stack));
   await other.put(`/catches/${fish.id}`).send({ notes: 'Mine now' }).expect(400);
   await other.post(`/catches/${fish.id}/conditions`).expect(404);
   expect((await other.post('/sync').send({ since: cursor })).body).toMatchObject({
@@ -176,9 +213,8 @@ test('generated values are stored whole or rejected, and never fail the others i
 });
 
 test('a reader that follows its cursor misses nothing that two API processes write at once', async () => {
-  const { settings, clock } = stack.context;
-  const second = await startRuntime({ settings: { ...settings, PORT: 0 }, clock, runsJobs: false });
-  const apis = [api, apiFor(member, `http://127.0.0.1:${second.port}`)];
+  const second = await startTwin(stack);
+  const apis = [api, apiFor(second, member)];
   const ids = Array.from({ length: 40 }, () => randomUUID());
 
   let isWriting = true;

@@ -6,20 +6,20 @@ import { startTestStack } from '@grassline/dev/test-stack.js';
 import { DAY_MS } from '@grassline/rules/time';
 import sharp from 'sharp';
 import supertest from 'supertest';
+import { apiFor } from './support/calls.js';
 
 const FISH = { species: 'snook', caught_at: '2027-01-09T12:00:00Z', lat: 27.76, lon: -82.63 };
 
 let stack;
 let member;
 let api;
-const apiFor = ({ token }) => supertest.agent(stack.address).auth(token, { type: 'bearer' });
 
 beforeAll(async () => {
   stack = await startTestStack({ now: '2027-01-10T12:00Z' });
 });
 beforeEach(async () => {
   member = await createMember(stack, { plan: 'free' });
-  api = apiFor(member);
+  api = apiFor(stack, member);
 });
 afterAll(() => stack.stop());
 
@@ -52,7 +52,7 @@ test('a photo is stored once, upright, bounded and without its position', async 
 
 test('only its owner reads a photo or puts it on a catch', async () => {
   const key = await keyOf(picture('red').png());
-  const other = apiFor(await createMember(stack));
+  const other = apiFor(stack, await createMember(stack));
   await other.get(`/media/${key}`).expect(404);
   await other
     .put(`/catches/${randomUUID()}`)

@@ -8,7 +8,7 @@ const CACHED_REPLY_BYTES = 16 * 2 ** 20;
 
 const spotsInput = z.object({ region: regionField });
 const habitatInput = z.object({ kind: oneOf(['seagrass', 'oyster', 'artificial_reef']) });
-const tidesInput = z.object({ date: dateField.optional() });
+const tidesInput = z.object({ date: dateField });
 
 export const chartController = ({ services: { chart }, clock }) => {
   const packedReply = createReplyCache({ maxBytes: CACHED_REPLY_BYTES });

@@ -9,7 +9,7 @@ const CACHED_REPLY_BYTES = 24 * 2 ** 20;
 const GUEST_PROFILE = { homeSpotIds: [], bias: [] };
 
 const regionInput = z.object({ region: regionField });
-const dayInput = regionInput.extend({ date: dateField.optional() });
+const dayInput = regionInput.extend({ date: dateField });
 
 // Replies are cached by what shapes them, not by who asked, so anglers with nothing of their own
 // share one. The logbook hands back the same profile object until it changes.
@@ -34,8 +34,8 @@ export const forecastController = ({ services: { advisories, forecast, logbook }
 
     const key = [product, edition.key, region, date, isMember, hasPro, fingerprintOf(profile)];
     const reply = await packedReply(JSON.stringify(key), () => {
-      parseInput(dayInput, { region, date });
-      return forecast[product](edition, { date, isMember, hasPro, ...profile });
+      const asked = parseInput(dayInput, { region, date });
+      return forecast[product](edition, { ...asked, isMember, hasPro, ...profile });
     });
     res.set('Cache-Control', isMember ? 'private, no-store' : 'no-cache').vary('Authorization');
     await sendPacked(req, res, reply);

@@ -16,4 +16,11 @@ export const regionField = oneOf(REGION_CODES);
 
 const dateRefusal = { error: refusal('a date from 1900 to 2099, written as 2027-01-09') };
 
-export const dateField = z.iso.date(dateRefusal).regex(/^(19|20)/, dateRefusal);
+/** A date may be left out, or left blank. */
+export const dateField = z.preprocess(
+  (text) => text || undefined,
+  z.iso
+    .date(dateRefusal)
+    .regex(/^(19|20)/, dateRefusal)
+    .optional(),
+);

@@ -39,10 +39,10 @@ export const logbookController = ({ services: { logbook } }) => ({
 
   put: (kind) => async (req, res) => {
     const { id } = parseInput(pathInput, req.params);
-    const edits = [{ fields: req.body }];
-    const [{ record, problems }] = await logbook.push(req.caller.user.id, [{ kind, id, edits }]);
+    const change = { kind, id, deleted: req.body.deleted === true, edits: [{ fields: req.body }] };
+    const [{ record, problems }] = await logbook.push(req.caller.user.id, [change]);
     if (problems) throw createError(400, describeProblems(problems));
-    if (record.deleted) throw createError(410, 'This record was deleted.');
+    if (record.deleted && !change.deleted) throw createError(410, 'This record was deleted.');
     res.json(record);
   },
 

@@ -1,6 +1,9 @@
 import createError from 'http-errors';
 import { isDatabaseOutage } from '../config/database.js';
 
+// Some messages quote the input, which may be most of a megabyte.
+const MESSAGE_MAX_CHARACTERS = 800;
+
 export const answerUnknownPath = (req) => {
   throw createError(404, `There is no ${req.method} ${req.path}`);
 };
@@ -23,6 +26,7 @@ export const answerFailure = (log) => {
   return (error, req, res, next) => {
     if (res.headersSent) return next(error);
     const { status, headers = {}, message } = refusalFor(error, req.route?.path);
-    return res.status(status).set(headers).type('json').json({ message });
+    res.status(status).set(headers).type('json');
+    return res.json({ message: message.slice(0, MESSAGE_MAX_CHARACTERS) });
   };
 };

@@ -3,7 +3,7 @@ import { startTestStack } from '@grassline/dev/test-stack.js';
 import { MINUTE_MS } from '@grassline/rules/time';
 import { jest } from '@jest/globals';
 import request from 'supertest';
-import { callerOn, mailTo, statusesOf, times } from './support.js';
+import { callerOn, mailTo, statusesOf, times } from '../support/calls.js';
 
 const password = 'a good password';
 

@@ -5,9 +5,8 @@ import { writeProof } from '@grassline/dev/stand-ins/billing/proofs.js';
 import { startTestStack } from '@grassline/dev/test-stack.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toIso } from '@grassline/rules/time';
 import { jest } from '@jest/globals';
-import fc from 'fast-check';
 import sharp from 'sharp';
-import { callerOn, runJob, startTwin, statusesOf, times } from './support.js';
+import { callerOn, runJob, startTwin, statusesOf, times } from '../support/calls.js';
 
 let stack;
 const call = callerOn(() => stack.address);
@@ -204,6 +203,18 @@ describe('export and deletion', () => {
     expect(await photoFiles()).toEqual(stayersPhotos);
   });
 
+  test('a deletion that cannot remove the photos says so, and can be asked for again', async () => {
+    const { log, providers } = stack.context;
+    const photosBefore = await photoFiles();
+    const leaver = await createFullMember();
+    jest.spyOn(log, 'error').mockReturnValue(log);
+    jest.spyOn(providers.photos, 'removeAll').mockRejectedValueOnce(new Error('The disk is away'));
+
+    await call('DELETE /account', undefined, leaver).expect(500);
+    await call('DELETE /account', undefined, leaver).expect(204);
+    expect(await photoFiles()).toEqual(photosBefore);
+  });
+
   test('after deletion nothing signs in, and the address is free again', async () => {
     const member = await createMember(stack);
     await call('POST /auth/magic-link', { ...member, purpose: 'create_account', region: 'naples' });
@@ -216,42 +227,4 @@ describe('export and deletion', () => {
     await call('GET /export', undefined, member).expect(401);
     expect((await call('POST /auth/refresh', member).expect(401)).body.is_account_gone).toBe(true);
   });
-});
-
-test('generated bad input never gets a server error', async () => {
-  const member = await createMember(stack);
-  const routes = [
-    ...['register', 'login', 'magic-link', 'link', 'code', 'refresh', 'logout'].map(
-      (name) => `POST /auth/${name}`,
-    ),
-    ...['PATCH /me', 'PUT /me/password', 'POST /purchases'],
-  ];
-  const plausible = {
-    email: 'fuzz@example.com',
-    password: 'long enough',
-    current_password: 'long enough',
-    region: 'naples',
-    purpose: 'create_account',
-    code: '12345678',
-    token: 'a.b.c',
-    refresh_token: 'a.b.c',
-    proof: 'proof',
-  };
-  const oddValue = fc.oneof(
-    fc.jsonValue({ maxDepth: 2 }),
-    fc.string({ unit: 'binary' }),
-    fc.constantFrom('nul\0inside', 'lone \ud800 half', 'x'.repeat(50_000), { $ne: null }),
-  );
-  const oddFields = fc.dictionary(fc.constantFrom(...Object.keys(plausible)), oddValue, {
-    minKeys: 4,
-  });
-
-  await fc.assert(
-    fc.asyncProperty(fc.constantFrom(...routes), fc.option(oddFields), async (route, odd) => {
-      const reply = await call(route, odd ? { ...plausible, ...odd } : undefined, member);
-      expect(reply.status).toBeLessThan(500);
-      if (reply.status >= 400) expect(reply.body).toEqual({ message: expect.any(String) });
-    }),
-    { seed: 5, numRuns: 120 },
-  );
 });

@@ -1,7 +1,7 @@
 import { createMember, seedLogins } from '@grassline/dev/logins.js';
 import { startTestStack } from '@grassline/dev/test-stack.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@grassline/rules/time';
-import { callerOn, mailTo, runJob, startTwin, statusesOf, times } from './support.js';
+import { callerOn, mailTo, runJob, startTwin, statusesOf, times } from '../support/calls.js';
 
 const password = 'a good password';
 

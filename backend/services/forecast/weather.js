@@ -36,11 +36,12 @@ export const createWeather = (context, { archive, feedAnswers }) => {
   };
 
   /** Fetches and archives each cell's forecast. A cell that fails keeps its last one. */
-  const refresh = async ({ isForced = true } = {}) => {
+  const refresh = async ({ isForced = true, stopping } = {}) => {
     if (!feed) return;
     // One call at a time for each region, which stays well inside the feed's rate limit.
     const refreshRegion = async (region) => {
       for (const cell of cellsOf(region)) {
+        if (stopping?.aborted) return;
         await feedAnswers.answer({
           name: `forecast at ${cell.id}`,
           ask: () => refreshCell(cell),
@@ -62,7 +63,7 @@ export const createWeather = (context, { archive, feedAnswers }) => {
         name: 'refresh_weather',
         schedule: SCHEDULE,
         runsAtStart: true,
-        run: () => refresh({ isForced: false }),
+        run: (stopping) => refresh({ isForced: false, stopping }),
       },
     ],
   };

@@ -1,5 +1,16 @@
 import { startStack } from '@grassline/dev/stack.js';
 import request from 'supertest';
+import { createRoutes } from '../../routes/index.js';
+
+/** Every route that the server has, as `PUT /catches/:id`. */
+export const routesOf = ({ context }) =>
+  createRoutes(context)
+    .flatMap((router) => router.stack.flatMap(({ route }) => route ?? []))
+    .map(({ methods, path }) => `${Object.keys(methods)[0].toUpperCase()} ${path}`);
+
+/** A supertest agent that calls a server as a member. */
+export const apiFor = ({ address }, { token }) =>
+  request.agent(address).auth(token, { type: 'bearer' });
 
 /** Gives `call('POST /path', body, member?)`, a supertest request. */
 export const callerOn = (getAddress) => (route, body, member) => {
