@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { Platform, useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import Onboarding from './app/onboarding/index.jsx';
+import Splash from './components/onboarding/Splash.jsx';
 import CrashGuard from './components/ui/CrashGuard.jsx';
 import { FONT_FILES } from './config/fonts.js';
 import { PALETTES } from './config/theme.js';
@@ -22,7 +23,7 @@ const OPENED_BY_MAIL = Platform.OS === 'web' && window.location.pathname === '/s
 
 const LazyMain = (props) => {
   const main = useLazyValue(mainModule);
-  return main && <main.default {...props} />;
+  return main ? <main.default {...props} /> : <Splash />;
 };
 
 /**
