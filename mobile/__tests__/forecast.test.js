@@ -182,7 +182,7 @@ describe('as time passes', () => {
 });
 
 describe('when the user or plan changes', () => {
-  test('a trial that ends with no signal leaves no Pro data, and no day but today', async () => {
+  test('a trial that ends with no signal keeps the free window and no Pro data', async () => {
     stack.clock.set(Date.parse(NOW) - 7 * DAY_MS + 5 * MINUTE_MS);
     const member = await createMember(stack);
     stack.clock.set(NOW);
@@ -195,6 +195,16 @@ describe('when the user or plan changes', () => {
     await phone.passTime(Date.parse(NOW) + 10 * MINUTE_MS);
     expectNoProData(phone);
     expect(selectChosenDate(phone.store.getState())).toBe(TODAY);
+    expect(keptDates(phone)).toEqual([TODAY, TOMORROW]);
+
+    const shown = () => ['scores', 'report'].map((name) => phone.read(name, TODAY).data);
+    const [scores, { window, headline }] = shown();
+    phone.link.hasSignal = true;
+    await phone.run(resume());
+    expect(shown()).toEqual([
+      { ...scores, computed_at: expect.any(String) },
+      expect.objectContaining({ window, headline }),
+    ]);
   });
 
   test('a Pro reply that arrives after signing out is dropped', async () => {

@@ -6,6 +6,7 @@ import { z } from 'zod';
  * @property {string} key - where the reply is kept
  * @property {z.ZodType} shape - what the screens rely on. It turns away a damaged entry, and the
  *   sign-in page of a marina's Wi-Fi.
+ * @property {string[]} [freeFields] - those of a Pro reply that outlast the plan
  */
 
 export const FORECAST_KEY_PREFIX = 'v1/forecast/';
@@ -91,12 +92,19 @@ const report = z.union([freeReport, proReport]);
 
 const outlook = z.object({ computed_at: instant, days: z.array(bestWindow) });
 
+const fieldsOf = ({ shape }, proMark) => [
+  'region',
+  'is_sample',
+  ...Object.keys(shape).filter((field) => field !== proMark),
+];
+
 /** @returns {KeptRequest} */
 export const scoresRequest = ({ viewer, region, date }) => ({
   url: '/scores',
   params: { region, date },
   key: keyOf(viewer, 'scores', region, date),
   shape: scores,
+  freeFields: fieldsOf(freeScores, 'hours'),
 });
 
 /** @returns {KeptRequest} */
@@ -104,6 +112,7 @@ export const reportRequest = ({ viewer, region, date }) => ({
   url: `/reports/${region}/${date}`,
   key: keyOf(viewer, 'report', region, date),
   shape: report,
+  freeFields: fieldsOf(freeReport, 'tide_story'),
 });
 
 /** @returns {KeptRequest} */

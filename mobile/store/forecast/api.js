@@ -1,15 +1,20 @@
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
+import { pick } from 'es-toolkit';
 import { advisoriesRequest } from '../../services/http/advisories.js';
 import { isUnreachable } from '../../services/http/client.js';
 import { outlookRequest, reportRequest, scoresRequest } from '../../services/http/forecasts.js';
 import { selectHasPro, selectUserId } from '../session/index.js';
 
+const viewerOn = (plan, state) => `${selectUserId(state) ?? 'guest'}/${plan}`;
+
 /**
  * Whom a reply is for. It is part of every query, so a reply to another user, or from before a
  * change of plan, can never be selected.
  */
-export const selectViewer = (state) =>
-  `${selectUserId(state) ?? 'guest'}/${selectHasPro(state) ? 'pro' : 'free'}`;
+export const selectViewer = (state) => viewerOn(selectHasPro(state) ? 'pro' : 'free', state);
+
+/** Whom the same user becomes when Pro ends. */
+export const selectFreeViewer = (state) => viewerOn('free', state);
 
 const fits = (shape, reply) => shape.safeParse(reply).success;
 
@@ -22,7 +27,7 @@ const fits = (shape, reply) => shape.safeParse(reply).success;
  */
 const keptOnPhone = (requestFor, tags = []) => ({
   queryFn: async (query, { extra: { http, storage }, forced, getState, signal }) => {
-    const { key, shape, ...request } = requestFor(query);
+    const { key, shape, freeFields, ...request } = requestFor(query);
     const kept = forced ? null : await storage.cache.read(key);
     if (fits(shape, kept)) return { data: kept, meta: { isKept: true } };
 
@@ -30,7 +35,10 @@ const keptOnPhone = (requestFor, tags = []) => ({
       const { data } = await http.request({ ...request, signal });
       const isLate = selectViewer(getState()) !== query.viewer;
       if (isLate || !fits(shape, data)) return { error: 'failed' };
+      const freeKey = requestFor({ ...query, viewer: selectFreeViewer(getState()) }).key;
       await storage.cache.write(key, data);
+      // A trial may end out of signal, and the daily window is free even then.
+      if (freeFields && freeKey !== key) await storage.cache.write(freeKey, pick(data, freeFields));
       return { data };
     } catch (error) {
       return { error: isUnreachable(error) ? 'offline' : 'failed' };

@@ -12,7 +12,7 @@ import { profileChanged } from '../logbook/index.js';
 import { selectRegion } from '../preferences.js';
 import { selectHasPro } from '../session/index.js';
 import { whenChanged } from '../whenChanged.js';
-import { forecastApi, selectViewer } from './api.js';
+import { forecastApi, selectFreeViewer, selectViewer } from './api.js';
 import { choiceCleared } from './choice.js';
 
 const { endpoints, internalActions, util } = forecastApi;
@@ -25,12 +25,16 @@ const onResumeOrChangeOf =
 /** The viewer's own replies: the week for their region, and today and tomorrow for the others. */
 const keysWorthKeeping = (state) =>
   REGION_CODES.flatMap((region) => {
-    const keepsWeek = selectHasPro(state) && region === selectRegion(state);
-    return forecastDates(selectToday(state), keepsWeek).flatMap((date) =>
-      [scoresRequest, reportRequest, outlookRequest].map(
-        (requestFor) => requestFor({ viewer: selectViewer(state), region, date }).key,
-      ),
-    );
+    const keysFor = (viewer, keepsWeek) =>
+      forecastDates(selectToday(state), keepsWeek).flatMap((date) =>
+        [scoresRequest, reportRequest, outlookRequest].map(
+          (requestFor) => requestFor({ viewer, region, date }).key,
+        ),
+      );
+    return [
+      ...keysFor(selectViewer(state), selectHasPro(state) && region === selectRegion(state)),
+      ...keysFor(selectFreeViewer(state), false),
+    ];
   });
 
 const pruneStorage = async (_, { getState, extra: { storage } }) => {
