@@ -1,5 +1,8 @@
 const CACHE_PREFIX = 'cache/';
 
+// On a phone, `multiGet` compares each key with every other: 12 million times for 5,000 catches.
+const KEYS_PER_READ = 250;
+
 /**
  * JSON on the phone, in two classes. Records are the user's own: a failure to read or write one is
  * always thrown. Caches can be fetched again, so they give way when space runs out (Android allows
@@ -18,6 +21,14 @@ export const createStorage = (device) => {
 
   const read = async (key) => JSON.parse(await device.getItem(key));
 
+  const readTexts = async (wanted) => {
+    const pairs = [];
+    for (let from = 0; from < wanted.length; from += KEYS_PER_READ) {
+      pairs.push(...(await device.multiGet(wanted.slice(from, from + KEYS_PER_READ))));
+    }
+    return pairs;
+  };
+
   const writeMany = async (entries) => {
     if (entries.length === 0) return;
     const pairs = entries.map(([key, value]) => [key, JSON.stringify(value)]);
@@ -33,7 +44,7 @@ export const createStorage = (device) => {
       /** @returns {Promise<any>} null when nothing is stored */
       read,
       /** Many at once as `[key, text]`, unparsed so that one damaged record need not hide the rest. */
-      readTexts: async (wanted) => (wanted.length > 0 ? device.multiGet(wanted) : []),
+      readTexts,
       write: (key, value) => writeMany([[key, value]]),
       writeMany,
       remove: (key) => removeMany([key]),
