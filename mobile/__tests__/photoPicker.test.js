@@ -1,7 +1,6 @@
 import { jest } from '@jest/globals';
 
 const picker = {
-  PermissionStatus: { DENIED: 'denied' },
   getCameraPermissionsAsync: jest.fn(),
   requestCameraPermissionsAsync: jest.fn(),
   launchCameraAsync: jest.fn(),
@@ -13,7 +12,8 @@ const manipulate = (uri) => {
   const result = { uri, width: 1, height: 1 };
   return {
     resize: (size) => Object.assign(result, size, { uri: `${uri} ${Object.entries(size)}` }),
-    renderAsync: async () => ({ saveAsync: async () => result }),
+    renderAsync: async () => ({ saveAsync: async () => result, release: () => {} }),
+    release: () => {},
   };
 };
 
@@ -26,11 +26,11 @@ jest.unstable_mockModule('expo-image-manipulator', () => ({
 const { mayOfferCamera, pickPhoto } = await import('../services/device/photoPicker.js');
 
 test('with the camera denied, the library still gives a resized photo and its own time', async () => {
-  picker.getCameraPermissionsAsync.mockResolvedValueOnce({ status: 'undetermined' });
+  picker.getCameraPermissionsAsync.mockResolvedValueOnce({ granted: false, canAskAgain: true });
   expect(await mayOfferCamera()).toBe(true);
 
   picker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
-  picker.getCameraPermissionsAsync.mockResolvedValue({ status: 'denied' });
+  picker.getCameraPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: false });
   expect(await pickPhoto('camera')).toEqual({ problem: 'denied' });
   expect(await mayOfferCamera()).toBe(false);
   expect(picker.launchCameraAsync).not.toHaveBeenCalled();

@@ -1,5 +1,4 @@
 import { speciesName } from '@grassline/rules/species';
-import { Image } from 'expo-image';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACE } from '../../config/theme.js';
 import { themedStyles } from '../../hooks/useTheme.js';
@@ -9,6 +8,7 @@ import Type from '../ui/Type.jsx';
 import ConditionsLine from './ConditionsLine.jsx';
 import FishPlate from './FishPlate.jsx';
 import { formatInches } from './logWords.js';
+import OwnPhoto from './OwnPhoto.jsx';
 
 const NARROW_PT = 375;
 
@@ -35,7 +35,7 @@ const CatchSummary = ({ fish, photoUri, when, where, isBest = false, style, onPr
     <Tappable onPress={onPress} style={[styles.summary, style]}>
       <FishPlate species={fish.species} widthPt={isNarrow ? 68 : 96}>
         {photoUri && (
-          <Image source={photoUri} accessibilityLabel="Photo" style={StyleSheet.absoluteFill} />
+          <OwnPhoto source={photoUri} accessibilityLabel="Photo" style={StyleSheet.absoluteFill} />
         )}
         {isBest && (
           <Mark icon="trophy" label="Personal best" tone="warning" style={styles.trophy} />

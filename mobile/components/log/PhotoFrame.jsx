@@ -1,6 +1,6 @@
-import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../hooks/useTheme.js';
+import OwnPhoto from './OwnPhoto.jsx';
 
 /**
  * A whole photo, since cropping would cut off a head or a tail, over a blur of itself.
@@ -11,9 +11,9 @@ const PhotoFrame = ({ uri, label, style, children }) => (
     {uri && (
       <>
         <View aria-hidden style={StyleSheet.absoluteFill}>
-          <Image source={uri} blurRadius={24} style={styles.backdrop} />
+          <OwnPhoto source={uri} blurRadius={24} style={styles.backdrop} />
         </View>
-        <Image
+        <OwnPhoto
           accessible
           source={uri}
           accessibilityLabel={label}

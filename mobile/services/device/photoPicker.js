@@ -9,8 +9,8 @@ const JPEG_QUALITY = 0.8;
 
 // In a browser the picker gives the file but none of its tags. The parser cannot load anywhere
 // else, and is fetched ahead of need because there may be no signal by then.
-const exifParser = lazyValue(() => import('exifr/dist/lite.umd.js'));
-if (Platform.OS === 'web') exifParser.load().catch(() => {});
+const exifParser = Platform.OS === 'web' ? lazyValue(() => import('exifr/dist/lite.umd.js')) : null;
+exifParser?.load().catch(() => {});
 
 const tagsInFile = async (file) =>
   (await exifParser.load()).parse(await file.arrayBuffer(), { reviveValues: false });
@@ -25,38 +25,59 @@ const shrink = async ({ uri, width, height }, sidePx) => {
     context.resize(width > height ? { width: sidePx } : { height: sidePx });
   }
   const image = await context.renderAsync();
-  return image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  const saved = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // Their bitmaps are native memory, which the garbage collector is in no hurry over.
+  context.release();
+  image.release();
+  return saved;
 };
 
-/** False once the angler has refused the camera, when only the library should be offered. */
-export const mayOfferCamera = async () =>
-  (await ImagePicker.getCameraPermissionsAsync()).status !== ImagePicker.PermissionStatus.DENIED;
-
 /**
- * Lets the angler take or choose a photo. The system's own picker needs no permission.
- *
- * @param {'camera' | 'library'} source
- * @returns {Promise<{ problem: 'cancelled' | 'denied' | 'unreadable' } | {
+ * @typedef {{ problem: 'cancelled' | 'denied' | 'unreadable' } | {
  *   uris: { full: string, thumbnail: string },
  *   takenAtMs: number | null,
  *   position: { lat: number, lon: number } | null,
- * }>} `uris` are temporary: hand them to the store's `keepPhoto`
+ * }} PickedPhoto - `uris` are temporary: hand them to the store's `keepPhoto`
  */
-export const pickPhoto = async (source) => {
-  try {
-    const isCamera = source === 'camera';
-    if (isCamera && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
-      return { problem: 'denied' };
-    }
-    const launch = isCamera ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
-    const { canceled, assets } = await launch(PICKER_OPTIONS);
-    if (canceled) return { problem: 'cancelled' };
 
-    const facts = photoFactsOf(await tagsOf(assets[0]));
-    const full = await shrink(assets[0], PHOTO_SIDES_PX.full);
-    const thumbnail = await shrink(full, PHOTO_SIDES_PX.thumbnail);
-    return { ...facts, uris: { full: full.uri, thumbnail: thumbnail.uri } };
-  } catch {
-    return { problem: 'unreadable' };
-  }
+const photoFrom = async (result) => {
+  if (!result || result.canceled) return { problem: 'cancelled' };
+  const [asset] = result.assets;
+  const facts = photoFactsOf(await tagsOf(asset));
+  const full = await shrink(asset, PHOTO_SIDES_PX.full);
+  const thumbnail = await shrink(full, PHOTO_SIDES_PX.thumbnail);
+  return { ...facts, uris: { full: full.uri, thumbnail: thumbnail.uri } };
 };
+
+const unreadable = () => ({ problem: 'unreadable' });
+
+const PICKERS = {
+  // The system's own picker needs no permission.
+  library: () => ImagePicker.launchImageLibraryAsync(PICKER_OPTIONS).then(photoFrom),
+  camera: async () =>
+    (await ImagePicker.requestCameraPermissionsAsync()).granted
+      ? ImagePicker.launchCameraAsync(PICKER_OPTIONS).then(photoFrom)
+      : { problem: 'denied' },
+};
+
+/**
+ * False once the angler has refused the camera for good. The status will not tell, since Android
+ * also calls a lapsed "Only this time" denied.
+ */
+export const mayOfferCamera = async () => {
+  const { granted, canAskAgain } = await ImagePicker.getCameraPermissionsAsync();
+  return granted || canAskAgain;
+};
+
+/**
+ * @param {keyof PICKERS} source
+ * @returns {Promise<PickedPhoto>}
+ */
+export const pickPhoto = (source) => PICKERS[source]().catch(unreadable);
+
+/** Android's camera and library are other apps, and it may close this one to make room for them. */
+export const MAY_CLOSE_WHILE_PICKING = Platform.OS === 'android';
+
+/** @returns {Promise<PickedPhoto>} the photo that was being picked when that happened */
+export const recoverPhoto = () =>
+  ImagePicker.getPendingResultAsync().then(photoFrom).catch(unreadable);

@@ -10,7 +10,8 @@ import { pick } from 'es-toolkit';
  * @property {string} opened_at - the time to fall back on
  * @property {'clock' | 'photo' | 'angler'} time_source
  * @property {'locating' | 'gps' | 'spot' | 'previous' | 'photo' | 'angler'
- *   | 'denied' | 'unavailable' | 'not_in_photo'} place_source - or why there is no position
+ *   | 'denied' | 'unavailable' | 'approximate' | 'not_in_photo'} place_source - or why it has none
+ * @property {'camera' | 'library' | null} open_picker - that Android may close the app behind
  * @property {{ caught_at?: string, position: object | null } | null} photo_facts
  */
 
@@ -37,6 +38,7 @@ export const newCatchValues = (nowMs, like) => ({
   notes: '',
   photo_name: null,
   photo_facts: null,
+  open_picker: null,
   opened_at: toIso(nowMs),
   ...timed(toIso(nowMs), 'clock'),
   ...placed(null, 'locating'),
@@ -46,6 +48,7 @@ export const savedCatchValues = (fish) => ({
   ...pick(fish, [...RECORD_FIELDS.catches, 'photo_name']),
   length_in: `${fish.length_in ?? ''}`,
   photo_facts: null,
+  open_picker: null,
   time_source: 'angler',
   place_source: 'angler',
 });

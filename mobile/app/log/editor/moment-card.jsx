@@ -26,6 +26,7 @@ const SOURCES = {
 const PIN_REQUESTS = {
   denied: 'Location is off for Grassline, so pin the catch on the chart.',
   unavailable: 'No position could be found, so pin the catch on the chart.',
+  approximate: 'Your phone gave only an approximate location, so pin the catch on the chart.',
   not_in_photo: 'This photo has no place, so pin the catch on the chart.',
 };
 

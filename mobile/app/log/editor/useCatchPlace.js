@@ -7,6 +7,9 @@ import { placed } from './catchValues.js';
 // A browser's permission prompt can be left open for ever.
 const SAVE_PATIENCE_MS = 16_000;
 
+// A rougher fix would put the catch on the wrong spot.
+const FIX_WITHIN_M = 500;
+
 /**
  * Finds a position whenever the form's `place_source` is `locating`, and drops an answer that
  * comes after the angler or a photo has given one.
@@ -26,13 +29,13 @@ export const useCatchPlace = ({ values, getValues, change }, { spotId, like }) =
     const spot = atlas?.spot(spotId);
     replace('locating', placed(spot, spot ? 'spot' : 'unavailable'));
     // Someone who is standing on the spot gets their own position, and nobody waits for it.
-    locate({ mayAsk: false }).then(({ position }) => {
+    locate({ mayAsk: false, withinM: FIX_WITHIN_M }).then(({ position }) => {
       if (position && atlas?.spotAt(position) === spot) replace('spot', placed(position, 'spot'));
     });
   };
 
   const placeAtPhone = async () => {
-    const { position, problem } = await locate({ mayAsk: true });
+    const { position, problem } = await locate({ mayAsk: true, withinM: FIX_WITHIN_M });
     const isAsked = wasAskedFor.current;
     if (position) replace('locating', placed(position, isAsked ? 'angler' : 'gps'));
     else
