@@ -4,6 +4,7 @@ import Animated, { FadeInUp, ZoomIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 import { COLUMN, RADIUS, SHADOWS, SPACE } from '../../config/theme.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { themedStyles, useColors } from '../../hooks/useTheme.js';
 import BadgeArt from '../art/BadgeArt.jsx';
 import IconButton from '../ui/IconButton.jsx';
@@ -39,6 +40,7 @@ const Burst = () => {
  */
 const BadgeBanner = ({ badges: [first, ...others], onOpen, onClose }) => {
   const styles = useStyles();
+  useAnnouncement(`Badge earned: ${first.title}`);
   return (
     <View style={[styles.anchor, { top: useSafeAreaInsets().top }]}>
       <Animated.View role="status" aria-live="polite" entering={FadeInUp} style={styles.banner}>

@@ -34,7 +34,7 @@ const TimeScrubber = ({ label, valueText, startMs, endMs, atMs, widthPt, onChang
     <GestureDetector gesture={gesture} touchAction="pan-y">
       <View
         accessible
-        role="slider"
+
         aria-label={label}
         aria-valuemin={0}
         aria-valuemax={Math.round((endMs - startMs) / MINUTE_MS)}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '../../config/theme.js';
+import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useColors } from '../../hooks/useTheme.js';
 import Icon from './Icon.jsx';
 import Tappable from './Tappable.jsx';
@@ -30,15 +31,18 @@ const KINDS = {
  * @param {string} [props.lead] - bold words before the text
  * @param {string} [props.text]
  * @param {string} [props.icon]
+ * @param {'alert' | 'status'} [props.role] - has it read out, as an error is anyway
  * @param {() => void} [props.onPress] - makes the whole banner a button
  */
 const Notice = ({ kind = 'info', lead, text, icon, style, ...rest }) => {
   const colors = useColors();
   const { ground, edge, tone, icon: usualIcon } = KINDS[kind];
   const Frame = rest.onPress ? Tappable : View;
+  const { role = kind === 'error' && !rest.onPress && 'alert' } = rest;
+  useAnnouncement(role && [lead, text].join(' '));
   return (
     <Frame
-      {...(kind === 'error' && !rest.onPress && { role: 'alert' })}
+      {...(role && { role })}
       style={[
         styles.notice,
         { backgroundColor: colors[ground], borderLeftColor: colors[edge] },

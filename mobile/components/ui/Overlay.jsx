@@ -1,10 +1,45 @@
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { createContext, use, useLayoutEffect, useState } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  StyleSheet,
+} from 'react-native';
 import { themedStyles } from '../../hooks/useTheme.js';
 
-/** Dims the screen behind a Sheet or Dialog. A tap outside, Escape or Android's back closes it. */
-const Overlay = ({ isOpen, label, onClose, style, children }) => {
+const IOS_FADE_OUT_MS = 400;
+
+/** The overlays that are open side by side, each as the function that shows it. */
+const QueueContext = createContext([]);
+
+/** iOS never shows a Modal that opens while another beside it is still up, so they take turns. */
+const useTurn = () => {
+  const queue = use(QueueContext);
+  const [hasTurn, setHasTurn] = useState(false);
+
+  useLayoutEffect(() => {
+    const show = () => {
+      if (Platform.OS !== 'web') Keyboard.dismiss();
+      setHasTurn(true);
+    };
+    const leave = () => {
+      const place = queue.indexOf(show);
+      queue.splice(place, 1);
+      if (place === 0) queue[0]?.();
+    };
+    if (queue.push(show) === 1) show();
+    return Platform.OS === 'ios' ? () => setTimeout(leave, IOS_FADE_OUT_MS) : leave;
+  }, [queue]);
+
+  return hasTurn;
+};
+
+const OpenOverlay = ({ label, onClose, style, children }) => {
   const styles = useStyles();
-  if (!isOpen) return null;
+  const [innerQueue] = useState([]);
+  if (!useTurn()) return null;
   return (
     <Modal
       transparent
@@ -14,13 +49,20 @@ const Overlay = ({ isOpen, label, onClose, style, children }) => {
       aria-label={label}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, style]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={onClose}
+        style={[styles.scrim, style]}
+      >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        {children}
+        <QueueContext value={innerQueue}>{children}</QueueContext>
       </KeyboardAvoidingView>
     </Modal>
   );
 };
+
+/** Dims the screen behind a Sheet or Dialog. A tap outside, Escape or Android's back closes it. */
+const Overlay = ({ isOpen, ...overlay }) => (isOpen ? <OpenOverlay {...overlay} /> : null);
 
 const useStyles = themedStyles((colors) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },

@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, useState } from 'react';
-import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, SPACE } from '../../config/theme.js';
 import { themedStyles } from '../../hooks/useTheme.js';
+import FieldScroller from './FieldScroller.jsx';
 import TitleBar from './TitleBar.jsx';
 
 const usePullToRefresh = (onRefresh) => {
@@ -44,10 +45,15 @@ const Page = ({
   const clearOfHomeBar = { paddingBottom: isAboveTabBar ? 0 : insets.bottom };
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the home bar, so the room left for that goes under it.
+      keyboardVerticalOffset={footer ? -clearOfHomeBar.paddingBottom : 0}
+      style={styles.page}
+    >
       {title !== undefined && <TitleBar title={title} onBack={onBack} actions={actions} />}
       {scrolls ? (
-        <ScrollView
+        <FieldScroller
           ref={scrollRef}
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
@@ -56,7 +62,7 @@ const Page = ({
         >
           {lead}
           <View style={styles.column}>{children}</View>
-        </ScrollView>
+        </FieldScroller>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}

@@ -17,6 +17,7 @@ const KEY_STEPS = {
 export const steppedBy = (step) =>
   Platform.OS === 'web'
     ? {
+        role: 'slider',
         tabIndex: 0,
         onKeyDown: (event) => {
           if (!(event.key in KEY_STEPS)) return;
@@ -25,6 +26,9 @@ export const steppedBy = (step) =>
         },
       }
     : {
+        // iOS has no trait for the role `slider`, and VoiceOver would not step it.
+        role: undefined,
+        accessibilityRole: 'adjustable',
         accessibilityActions: READER_ACTIONS,
         onAccessibilityAction: ({ nativeEvent }) => step(READER_STEPS[nativeEvent.actionName]),
       };
