@@ -35,6 +35,12 @@ test.describe('on the water', () => {
     await selectField(page, 'Boat').click();
     await button(page, 'Add boat').click();
     await page.getByLabel('Name').fill('Mullet Run');
+    const [question] = await Promise.all([
+      page.waitForEvent('dialog'),
+      page.evaluate(() => void setTimeout(() => location.reload())),
+    ]);
+    expect(question.type()).toBe('beforeunload');
+    await question.dismiss();
     await button(page, 'Save boat').click();
     await expect(selectField(page, 'Boat')).toContainText('Mullet Run');
     await button(page, 'Add spots').click();

@@ -5,6 +5,7 @@ import Notice from '../../components/ui/Notice.jsx';
 import Page from '../../components/ui/Page.jsx';
 import TapButton from '../../components/ui/TapButton.jsx';
 import { SPACE } from '../../config/theme.js';
+import { useReloadWarning } from '../../hooks/useReloadWarning.js';
 import DeleteButton from './delete-button.jsx';
 import { RefusalContext } from './form-part.jsx';
 import { KINDS } from './kinds.js';
@@ -55,6 +56,7 @@ const RecordForm = ({
   const { noun } = KINDS[kind];
 
   usePreventRemove(isTouched && !exit, ({ data }) => setAskedExit(data.action));
+  useReloadWarning(isTouched && !exit && !onDiscardDraft);
   useEffect(() => {
     if (exit) navigation.dispatch(exit);
   }, [navigation, exit]);
