@@ -20,7 +20,7 @@ import Tabs, { TAB_PATHS } from './tabs/index.jsx';
 const Stack = createNativeStackNavigator();
 
 /** Each is `{ name, path, title, component }`. Paths stay clear of the API's, which shares the host. */
-const SCREENS = [...PLACE_SCREENS, ...LOG_SCREENS, ...ACCOUNT_SCREENS];
+export const SCREENS = [...PLACE_SCREENS, ...LOG_SCREENS, ...ACCOUNT_SCREENS];
 
 const LINKING = {
   prefixes: [createURL('/')],
