@@ -1,8 +1,6 @@
-import { button, openTab, shownText } from './support/app.js';
+import { button, heading, openTab, shownText } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 import { openAsMember } from './support/members.js';
-
-const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 
 test('Acceptance 3: after the trial, a relaunch is on the free plan', async ({ page, stack }) => {
   const { user } = await openAsMember(page, stack, { plan: 'trial' });

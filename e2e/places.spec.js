@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createMember } from '@grassline/dev/logins.js';
-import { button, expectAccessible, openApp, openTab, shownText } from './support/app.js';
+import { button, expectAccessible, heading, openApp, openTab, shownText } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 import { catchRows } from './support/log.js';
 import { openAsMember } from './support/members.js';
@@ -10,7 +10,6 @@ import { findSpot } from './support/spots.js';
 const ST_PETERSBURG = '8726520';
 test.use({ now: '2027-01-09T07:00:00-05:00' });
 
-const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 const factor = (page, name) => page.getByRole('img', { name });
 const isCityFlat = (spot) => spot.type === 'flat' && spot.nearest_station_id === ST_PETERSBURG;
 

@@ -1,4 +1,4 @@
-import { button, expectAccessible, openApp, openTab, shownText } from './support/app.js';
+import { button, expectAccessible, heading, openApp, openTab, shownText } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 import { cutOffApi } from './support/log.js';
 import { openAsMember } from './support/members.js';
@@ -14,7 +14,6 @@ const PRO_CARDS = [
   'What to throw',
 ];
 
-const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 const scores = (page) => page.getByRole('img', { name: /^Score \d+$/ });
 
 /** Moves the server's clock and the phone's, with the app left open. */

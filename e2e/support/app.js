@@ -14,6 +14,8 @@ export const openApp = async (page, path = '/', preferences = {}) => {
 
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
 
+export const heading = (page, name) => page.getByRole('heading', { name, exact: true });
+
 export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 
 /** Text on the screen in front. Screens behind it stay in the page, hidden from screen readers. */

@@ -1,6 +1,7 @@
 import { IDENTIFICATION_LIMIT_MS, isConfident } from '@grassline/rules/identification';
 import { describeFailure, isUnreachable } from '../services/http/client.js';
 import { fetchSuggestions } from '../services/http/species.js';
+import { withinTime } from '../services/timeLimit.js';
 import { selectIsOnline } from './lifecycle.js';
 import { uploadPhoto } from './logbook/index.js';
 
@@ -35,14 +36,8 @@ const askServer =
 export const identifyPhoto = (photoName) => async (dispatch, getState) => {
   if (!selectIsOnline(getState())) return failed(NO_SIGNAL);
   const requests = new AbortController();
-  let deadline;
-  const outcome = await Promise.race([
-    dispatch(askServer(photoName, requests.signal)),
-    new Promise((resolve) => {
-      deadline = setTimeout(() => resolve(failed(TOO_SLOW)), IDENTIFICATION_LIMIT_MS);
-    }),
-  ]);
-  clearTimeout(deadline);
+  const answer = dispatch(askServer(photoName, requests.signal));
+  const outcome = await withinTime(IDENTIFICATION_LIMIT_MS, answer, failed(TOO_SLOW));
   requests.abort();
   return outcome;
 };

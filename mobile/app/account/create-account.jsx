@@ -5,7 +5,7 @@ import FormPage from '../../components/account/FormPage.jsx';
 import TapButton from '../../components/ui/TapButton.jsx';
 import { selectRegion } from '../../store/preferences.js';
 import { register } from '../../store/session/entering.js';
-import { useEntryForm } from './use-entry-form.js';
+import { useEntryForm } from './useEntryForm.js';
 
 const CreateAccount = ({ navigation }) => {
   const region = useSelector(selectRegion);

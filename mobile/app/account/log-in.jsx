@@ -3,7 +3,7 @@ import EntryFields from '../../components/account/EntryFields.jsx';
 import FormPage from '../../components/account/FormPage.jsx';
 import TapButton from '../../components/ui/TapButton.jsx';
 import { logIn } from '../../store/session/entering.js';
-import { useEntryForm } from './use-entry-form.js';
+import { useEntryForm } from './useEntryForm.js';
 
 const LogIn = ({ navigation }) => {
   const form = useEntryForm({ schema: loginInput, enter: logIn });

@@ -10,7 +10,7 @@ import { useMemberAction } from '../../hooks/useMemberAction.js';
 import { selectIsOnline } from '../../store/lifecycle.js';
 import { selectHasPro, selectPlan } from '../../store/session/index.js';
 import { fetchPrice } from '../../store/session/subscription.js';
-import { NO_STORE, useSubscription } from './use-subscription.js';
+import { NO_STORE, useSubscription } from './useSubscription.js';
 
 /** Asks the store for its price, and again whenever the connection changes. */
 const PriceLine = ({ isGuest }) => {

@@ -7,7 +7,7 @@ import Type from '../../components/ui/Type.jsx';
 import { sharing } from '../../services/device/sharing.js';
 import { farewellSeen, selectArrival, selectFarewell } from '../../store/session/slice.js';
 import { LOG_SCREENS } from '../log/screens.js';
-import { leaveEntry, leaveScreens } from './leave-screens.js';
+import { leaveEntry, leaveScreens } from './leaveScreens.js';
 import { ACCOUNT_SCREENS } from './screens.js';
 
 const MEMBERS_SCREENS = [

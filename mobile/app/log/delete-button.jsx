@@ -3,6 +3,7 @@ import { useDispatch } from 'react-redux';
 import Dialog from '../../components/ui/Dialog.jsx';
 import IconButton from '../../components/ui/IconButton.jsx';
 import Notice from '../../components/ui/Notice.jsx';
+import { useAttempt } from '../../hooks/useAttempt.js';
 import { deleteRecord } from '../../store/logbook/index.js';
 import { KINDS } from './kinds.js';
 
@@ -10,18 +11,15 @@ import { KINDS } from './kinds.js';
 const DeleteButton = ({ kind, id, onDeleted }) => {
   const dispatch = useDispatch();
   const [isAsking, setIsAsking] = useState(false);
-  const [isDeleting, setIsDeleting] = useState(false);
-  const [failure, setFailure] = useState(null);
+  const { attempt, busyWith, error } = useAttempt();
   const { noun, deletion } = KINDS[kind];
 
-  const remove = async () => {
-    setIsDeleting(true);
-    await dispatch(deleteRecord({ kind, id })).then(() => {
+  const remove = () =>
+    attempt('delete', async () => {
+      await dispatch(deleteRecord({ kind, id }));
       setIsAsking(false);
       onDeleted();
-    }, setFailure);
-    setIsDeleting(false);
-  };
+    });
 
   return (
     <>
@@ -30,10 +28,10 @@ const DeleteButton = ({ kind, id, onDeleted }) => {
         isOpen={isAsking}
         title={`Delete this ${noun}?`}
         text={`${deletion} This cannot be undone.`}
-        confirm={{ variant: 'danger', label: 'Delete', isBusy: isDeleting, onPress: remove }}
+        confirm={{ variant: 'danger', label: 'Delete', isBusy: busyWith !== null, onPress: remove }}
         onClose={() => setIsAsking(false)}
       >
-        {failure && <Notice kind="error" text={failure.message} />}
+        {error && <Notice kind="error" text={error.message} />}
       </Dialog>
     </>
   );

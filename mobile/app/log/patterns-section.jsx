@@ -8,7 +8,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import FishPlate from '../../components/log/FishPlate.jsx';
+import FishPlate from '../../components/art/FishPlate.jsx';
 import HourColumns from '../../components/log/HourColumns.jsx';
 import { formatInches, hourName, TIDE_ICONS } from '../../components/log/logWords.js';
 import TallyBars from '../../components/log/TallyBars.jsx';

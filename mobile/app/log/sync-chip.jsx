@@ -6,6 +6,7 @@ import Notice from '../../components/ui/Notice.jsx';
 import Sheet from '../../components/ui/Sheet.jsx';
 import TapButton from '../../components/ui/TapButton.jsx';
 import Type from '../../components/ui/Type.jsx';
+import { useAttempt } from '../../hooks/useAttempt.js';
 import { selectSyncState, selectUnsentCount, syncNow } from '../../store/logbook/index.js';
 
 const STANDINGS = {
@@ -21,13 +22,8 @@ const SyncChip = () => {
   const unsent = useSelector(selectUnsentCount);
   const { status, message } = useSelector(selectSyncState);
   const [isOpen, setIsOpen] = useState(false);
-  const [isTrying, setIsTrying] = useState(false);
-
-  const tryNow = async () => {
-    setIsTrying(true);
-    await dispatch(syncNow());
-    setIsTrying(false);
-  };
+  const { attempt, busyWith } = useAttempt();
+  const tryNow = () => attempt('sync', () => dispatch(syncNow()));
 
   return (
     <>
@@ -41,7 +37,9 @@ const SyncChip = () => {
         isOpen={isOpen}
         title="Sync"
         onClose={() => setIsOpen(false)}
-        footer={<TapButton icon="sync" label="Sync now" isBusy={isTrying} onPress={tryNow} />}
+        footer={
+          <TapButton icon="sync" label="Sync now" isBusy={busyWith !== null} onPress={tryNow} />
+        }
       >
         <Type>
           {unsent > 0

@@ -8,6 +8,7 @@ import Type from '../../components/ui/Type.jsx';
 import { useForecast } from '../../hooks/useForecast.js';
 import { launchById } from '../../services/launches.js';
 import { selectChosenDate, selectChosenSlotMs } from '../../store/forecast/index.js';
+import { shownView } from '../chart/shownView.js';
 import AdvisoryBanners from '../shared/advisory-banners.jsx';
 import { LastUpdated, StandingNotice } from '../shared/forecast-standing.jsx';
 import LaunchSpots from './launch-spots.jsx';
@@ -29,7 +30,7 @@ const KnownLaunch = ({ launch, onBack }) => {
   const date = useSelector(selectChosenDate);
   const slotMs = useSelector(selectChosenSlotMs);
   const { forecast, ...standing } = useForecast(launch.region, date);
-  const view = forecast?.hourly ? forecast.viewAt(slotMs) : forecast?.window;
+  const view = shownView(forecast, slotMs);
   const kind = LAUNCH_KINDS[launch.kind];
   return (
     <PlacePage

@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { memo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import ButtonPair from '../../components/ui/ButtonPair.jsx';
 import Notice from '../../components/ui/Notice.jsx';
-import TapButton from '../../components/ui/TapButton.jsx';
-import { SPACE } from '../../config/theme.js';
+import { useAttempt } from '../../hooks/useAttempt.js';
 import { useMemberAction } from '../../hooks/useMemberAction.js';
 import { selectHomeSpotIds, setHomeWater } from '../../store/logbook/index.js';
 
@@ -14,34 +13,25 @@ const SpotActions = ({ spotId }) => {
   const navigation = useNavigation();
   const asMember = useMemberAction();
   const isHome = useSelector((state) => selectHomeSpotIds(state).includes(spotId));
-  const [failure, setFailure] = useState(null);
-
-  const toggleHome = () =>
-    dispatch(setHomeWater(spotId, !isHome)).then(() => setFailure(null), setFailure);
+  const { attempt, error } = useAttempt();
+  const toggleHome = () => attempt('home', () => dispatch(setHomeWater(spotId, !isHome)));
 
   return (
     <>
-      {failure && <Notice kind="error" text={failure.message} />}
-      <View style={styles.buttons}>
-        <TapButton
-          variant={isHome ? 'tinted' : 'outline'}
-          label={isHome ? 'Remove home water' : 'Set as home water'}
-          onPress={() => asMember(toggleHome)}
-          style={styles.button}
-        />
-        <TapButton
-          label="Log catch here"
-          onPress={() => asMember(() => navigation.navigate('CatchEditor', { spotId }))}
-          style={styles.button}
-        />
-      </View>
+      {error && <Notice kind="error" text={error.message} />}
+      <ButtonPair
+        second={{
+          variant: isHome ? 'tinted' : 'outline',
+          label: isHome ? 'Remove home water' : 'Set as home water',
+          onPress: () => asMember(toggleHome),
+        }}
+        main={{
+          label: 'Log catch here',
+          onPress: () => asMember(() => navigation.navigate('CatchEditor', { spotId })),
+        }}
+      />
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: SPACE.sm },
-  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 6 },
-});
 
 export default memo(SpotActions);

@@ -1,8 +1,8 @@
 import FactCards from '../../components/account/FactCards.jsx';
-import WebLink from '../../components/today/WebLink.jsx';
 import Card from '../../components/ui/Card.jsx';
 import Notice from '../../components/ui/Notice.jsx';
 import Page from '../../components/ui/Page.jsx';
+import WebLink from '../../components/ui/WebLink.jsx';
 
 const CREDITS = {
   'The chart': [

@@ -1,8 +1,8 @@
 import { confirmsDeletion, DELETION_WORD } from '@grassline/rules/accounts';
-import { countOf } from '@grassline/rules/wording';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import FailureNotice from '../../components/account/FailureNotice.jsx';
+import { catchCount } from '../../components/log/logWords.js';
 import Card from '../../components/ui/Card.jsx';
 import ListRow from '../../components/ui/ListRow.jsx';
 import Notice from '../../components/ui/Notice.jsx';
@@ -49,7 +49,7 @@ const Confirmation = () => {
 };
 
 const DeleteAccount = ({ navigation, user }) => {
-  const catchCount = useSelector(selectCatches).length;
+  const catches = useSelector(selectCatches);
   return (
     <Page title="Delete account" onBack={navigation.goBack} footer={<Confirmation />}>
       <Notice
@@ -61,7 +61,7 @@ const DeleteAccount = ({ navigation, user }) => {
         <ListRow icon="person-outline" title="Your account" detail={user.email} />
         <ListRow
           icon="fish-outline"
-          title={catchCount > 0 ? countOf(catchCount, 'catch', 'catches') : 'Your catch log'}
+          title={catches.length > 0 ? catchCount(catches.length) : 'Your catch log'}
           detail="With every photo, position and note"
         />
         <ListRow

@@ -5,7 +5,7 @@ import TaskRow from '../../components/account/TaskRow.jsx';
 import Notice from '../../components/ui/Notice.jsx';
 import TapButton from '../../components/ui/TapButton.jsx';
 import { selectPlan, selectTrialDaysLeft, selectUser } from '../../store/session/slice.js';
-import { useSubscription } from '../account/use-subscription.js';
+import { useSubscription } from '../account/useSubscription.js';
 
 const StoreRows = () => {
   const { run, busyWith, notice } = useSubscription();

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../config/theme.js';
 import BadgeArt from '../art/BadgeArt.jsx';
 import Card from '../ui/Card.jsx';
+import FillBar from '../ui/FillBar.jsx';
 import Type from '../ui/Type.jsx';
-import FillBar from './FillBar.jsx';
 
 /** @param {{ badge: object, earnedAt?: string }} props - `badge` is one of `badgeProgress` */
 const BadgeTile = ({ badge: { code, title, rule, goal, progress }, earnedAt }) => {

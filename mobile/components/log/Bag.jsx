@@ -1,8 +1,8 @@
 import { tallyOf } from '@grassline/rules/patterns';
 import { speciesName } from '@grassline/rules/species';
 import { StyleSheet, View } from 'react-native';
+import FishPlate from '../art/FishPlate.jsx';
 import Type from '../ui/Type.jsx';
-import FishPlate from './FishPlate.jsx';
 
 /** How many of each species some catches hold, commonest first. */
 const Bag = ({ catches, mostSpecies = Infinity }) =>

@@ -2,10 +2,10 @@ import { speciesName } from '@grassline/rules/species';
 import { useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACE } from '../../config/theme.js';
 import { themedStyles } from '../../hooks/useTheme.js';
+import FishPlate from '../art/FishPlate.jsx';
 import Icon from '../ui/Icon.jsx';
 import Tappable from '../ui/Tappable.jsx';
 import Type from '../ui/Type.jsx';
-import FishPlate from './FishPlate.jsx';
 
 const FISH_SHARE_OF_WINDOW = 0.23;
 const WIDEST_FISH_PT = 130;

@@ -3,11 +3,11 @@ import { speciesName } from '@grassline/rules/species';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../config/theme.js';
 import { themedStyles } from '../../hooks/useTheme.js';
+import FishPlate from '../art/FishPlate.jsx';
+import FillBar from '../ui/FillBar.jsx';
 import Icon from '../ui/Icon.jsx';
 import Tappable from '../ui/Tappable.jsx';
 import Type from '../ui/Type.jsx';
-import FillBar from './FillBar.jsx';
-import FishPlate from './FishPlate.jsx';
 
 export const SUGGESTION_HEIGHT_PT = 62;
 const SHORTEST_BAR = 0.04;

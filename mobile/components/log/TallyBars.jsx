@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../config/theme.js';
+import FillBar from '../ui/FillBar.jsx';
 import Type from '../ui/Type.jsx';
-import FillBar from './FillBar.jsx';
 import { catchCount } from './logWords.js';
 
 /**

@@ -9,8 +9,8 @@ import {
   SOLUNAR_NAMES,
   TIDE_PHASE_NAMES,
 } from '@grassline/rules/wording';
-import { View } from 'react-native';
-import { themedStyles } from '../../hooks/useTheme.js';
+import { StyleSheet, View } from 'react-native';
+import FillBar from '../ui/FillBar.jsx';
 import Type from '../ui/Type.jsx';
 
 const describeFlow = ({ phase, rate_ft_h: rateFtPerHour, height_ft: heightFt }) =>
@@ -38,30 +38,25 @@ const causesOf = ({ spot, view, month, breakdown: { moonEvent, light, personalWe
   ];
 };
 
-const FactorRow = ({ name, cause, points, maximum }) => {
-  const styles = useStyles();
-  return (
-    <View
-      accessible
-      role="img"
-      aria-label={`${name}: ${cause}. ${points} of ${maximum} points`}
-      style={styles.row}
-    >
-      <Type variant="label" style={styles.name}>
-        {name}
-      </Type>
-      <Type variant="detail" tone="muted" style={styles.cause}>
-        {cause}
-      </Type>
-      <View style={styles.track}>
-        <View style={[styles.bar, { width: `${(100 * points) / maximum}%` }]} />
-      </View>
-      <Type variant="detail" tone="muted" style={styles.points}>
-        <Type variant="label">{points}</Type>/{maximum}
-      </Type>
-    </View>
-  );
-};
+const FactorRow = ({ name, cause, points, maximum }) => (
+  <View
+    accessible
+    role="img"
+    aria-label={`${name}: ${cause}. ${points} of ${maximum} points`}
+    style={styles.row}
+  >
+    <Type variant="label" style={styles.name}>
+      {name}
+    </Type>
+    <Type variant="detail" tone="muted" style={styles.cause}>
+      {cause}
+    </Type>
+    <FillBar share={points / maximum} style={styles.bar} />
+    <Type variant="detail" tone="muted" style={styles.points}>
+      <Type variant="label">{points}</Type>/{maximum}
+    </Type>
+  </View>
+);
 
 /**
  * The points that make up a spot's score in one hour, each beside the real value behind it.
@@ -82,13 +77,12 @@ const FactorRows = (props) =>
     />
   ));
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   name: { minWidth: 54 },
   cause: { flex: 5 },
-  track: { flex: 2, height: 6, borderRadius: 3, backgroundColor: colors.rule },
-  bar: { height: 6, borderRadius: 3, backgroundColor: colors.plotLine },
+  bar: { flex: 2 },
   points: { minWidth: 38, textAlign: 'right' },
-}));
+});
 
 export default FactorRows;

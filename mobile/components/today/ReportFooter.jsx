@@ -2,7 +2,7 @@ import { RED_TIDE_URL, SAFETY_NOTICE, STATE_RULES_URL } from '@grassline/rules/w
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../config/theme.js';
 import Type from '../ui/Type.jsx';
-import WebLink from './WebLink.jsx';
+import WebLink from '../ui/WebLink.jsx';
 
 const ReportFooter = () => (
   <View>

@@ -7,8 +7,8 @@ import Card from '../ui/Card.jsx';
 import Chip from '../ui/Chip.jsx';
 import ChipRow from '../ui/ChipRow.jsx';
 import Type from '../ui/Type.jsx';
+import WebLink from '../ui/WebLink.jsx';
 import Story from './Story.jsx';
-import WebLink from './WebLink.jsx';
 
 /** @param {{ codes: string[], month: number, story?: string }} props - the species usually biting */
 const SpeciesCard = ({ codes, month, story }) => (

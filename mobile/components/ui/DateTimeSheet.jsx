@@ -1,6 +1,6 @@
-import { coastTime, dateOf, formatClock, formatDate, MINUTE_MS } from '@grassline/rules/time';
+import { coastTime, dateOf, formatDate, MINUTE_MS } from '@grassline/rules/time';
 import { useState } from 'react';
-import { withZone } from '../../services/device/zone.js';
+import { describeTime } from '../today/timeWords.js';
 import Calendar from './Calendar.jsx';
 import Chip from './Chip.jsx';
 import ChipRow from './ChipRow.jsx';
@@ -51,7 +51,7 @@ const DateTimeSheet = ({ title, chosenMs, suggestedMs = Infinity, onPick, onClos
         label="What to change"
         options={[
           { value: 'date', icon: 'calendar-outline', label: formatDate(dateOf(atMs), 'withYear') },
-          { value: 'time', icon: 'time-outline', label: withZone(formatClock(atMs), atMs) },
+          { value: 'time', icon: 'time-outline', label: describeTime(atMs) },
         ]}
         value={part}
         onChange={setPart}

@@ -3,7 +3,7 @@ import { TYPE } from '../../config/theme.js';
 import { useColors } from '../../hooks/useTheme.js';
 
 const HEADING_LEVELS = { display: 1, heading: 1, title: 1, cardTitle: 2 };
-const LARGEST_TEXT_SCALE = 2;
+export const LARGEST_TEXT_SCALE = 2;
 
 /**
  * All of the app's text.

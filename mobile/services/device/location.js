@@ -1,18 +1,14 @@
 import * as Location from 'expo-location';
+import { withinTime } from '../timeLimit.js';
 
 const FIX_TIMEOUT_MS = 15_000;
 
 const currentFix = (mayAsk) =>
-  new Promise((resolve, reject) => {
-    const timer = setTimeout(reject, FIX_TIMEOUT_MS);
-    Location.getCurrentPositionAsync({
-      accuracy: Location.Accuracy.High,
-      maximumAge: 0,
-      // Android would otherwise ask to turn location on, whenever the chart came to the front.
-      mayShowUserSettingsDialog: mayAsk,
-    })
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
+  Location.getCurrentPositionAsync({
+    accuracy: Location.Accuracy.High,
+    maximumAge: 0,
+    // Android would otherwise ask to turn location on, whenever the chart came to the front.
+    mayShowUserSettingsDialog: mayAsk,
   });
 
 /**
@@ -30,7 +26,8 @@ export const locate = async ({ mayAsk, withinM = Infinity }) => {
       ? Location.requestForegroundPermissionsAsync()
       : Location.getForegroundPermissionsAsync());
     if (!granted) return { problem: 'denied' };
-    const { coords } = await currentFix(mayAsk);
+    const { coords } = await withinTime(FIX_TIMEOUT_MS, currentFix(mayAsk), {});
+    if (!coords) return { problem: 'unavailable' };
     if (coords.accuracy > withinM) return { problem: 'approximate' };
     return { position: { lat: coords.latitude, lon: coords.longitude } };
   } catch {

@@ -5,6 +5,7 @@ import { createAtlas } from '@grassline/rules/spots';
 import { parseRecord } from '@grassline/rules/validation';
 import { isUndefined, omit, omitBy } from 'es-toolkit';
 import { regionAtlases } from '../../services/atlases.js';
+import { withinTime } from '../../services/timeLimit.js';
 import { withLog } from './activeLog.js';
 import { blankEntry, deletedEntry, keyOf, recordOf, withEdit } from './entries.js';
 import { LocalLogError } from './localLog.js';
@@ -14,13 +15,7 @@ const ATLAS_PATIENCE_MS = 2000;
 
 /** A browser fetches a region's spots, and weak signal must not hold up a save. */
 const atlasIfAtHand = (region) =>
-  new Promise((resolve) => {
-    const timer = setTimeout(resolve, ATLAS_PATIENCE_MS);
-    regionAtlases[region]
-      .load()
-      .then(resolve, () => resolve())
-      .finally(() => clearTimeout(timer));
-  });
+  withinTime(ATLAS_PATIENCE_MS, regionAtlases[region].load()).catch(() => null);
 
 /** Where this finds no spot, the server looks again. */
 const spotIdAt = async (position) => {

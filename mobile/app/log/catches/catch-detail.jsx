@@ -2,7 +2,6 @@ import { ErrorBoundary as Boundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import MiniChart from '../../../components/chart/MiniChart.jsx';
-import ButtonPair from '../../../components/log/ButtonPair.jsx';
 import CatchPortrait from '../../../components/log/CatchPortrait.jsx';
 import {
   describeGear,
@@ -11,6 +10,7 @@ import {
   tripDay,
   tripHours,
 } from '../../../components/log/logWords.js';
+import ButtonPair from '../../../components/ui/ButtonPair.jsx';
 import Card from '../../../components/ui/Card.jsx';
 import ListRow from '../../../components/ui/ListRow.jsx';
 import Notice from '../../../components/ui/Notice.jsx';

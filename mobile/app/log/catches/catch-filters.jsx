@@ -2,7 +2,7 @@ import { tallyOf } from '@grassline/rules/patterns';
 import { speciesName } from '@grassline/rules/species';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import FishPlate from '../../../components/log/FishPlate.jsx';
+import FishPlate from '../../../components/art/FishPlate.jsx';
 import { catchCount } from '../../../components/log/logWords.js';
 import SpotSearch from '../../../components/log/SpotSearch.jsx';
 import Chip from '../../../components/ui/Chip.jsx';

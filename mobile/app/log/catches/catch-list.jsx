@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatPosition } from '../../../components/log/logWords.js';
-import Type from '../../../components/ui/Type.jsx';
+import Type, { LARGEST_TEXT_SCALE } from '../../../components/ui/Type.jsx';
 import { RADIUS, SHADOWS, SPACE } from '../../../config/theme.js';
 import { themedStyles } from '../../../hooks/useTheme.js';
 import { selectPersonalBests } from '../../../store/logViews.js';
@@ -11,7 +11,6 @@ import CatchRow from './catch-row.jsx';
 import LogNotices from './log-notices.jsx';
 
 const LINES_PT = 84;
-const LARGEST_TEXT_SCALE = 2;
 
 // A blank line holds the place of a spot's name while the spots load.
 const placeOf = (fish, atlas) =>

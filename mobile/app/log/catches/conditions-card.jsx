@@ -1,7 +1,6 @@
 import { tideTable } from '@grassline/chart/stations.js';
 import { stationOfCatch } from '@grassline/rules/logbook';
 import { dateOf, dayBounds } from '@grassline/rules/time';
-import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import ConditionsTiles from '../../../components/log/ConditionsTiles.jsx';
 import TideCurve from '../../../components/tides/TideCurve.jsx';
@@ -10,23 +9,24 @@ import Notice from '../../../components/ui/Notice.jsx';
 import Tag from '../../../components/ui/Tag.jsx';
 import TapButton from '../../../components/ui/TapButton.jsx';
 import Type from '../../../components/ui/Type.jsx';
+import { useAttempt } from '../../../hooks/useAttempt.js';
 import { retryConditions } from '../../../store/logbook/index.js';
 
 const Retry = ({ catchId }) => {
   const dispatch = useDispatch();
-  const [failure, setFailure] = useState(null);
+  const { attempt, error } = useAttempt();
   return (
     <>
       <Notice
         kind="warning"
         lead="Conditions failed."
-        text={failure?.message ?? 'The weather could not be fetched. Your catch is saved.'}
+        text={error?.message ?? 'The weather could not be fetched. Your catch is saved.'}
       />
       <TapButton
         variant="tinted"
         icon="refresh"
         label="Retry"
-        onPress={() => dispatch(retryConditions(catchId)).catch(setFailure)}
+        onPress={() => attempt('retry', () => dispatch(retryConditions(catchId)))}
       />
     </>
   );

@@ -1,5 +1,4 @@
 import { StackActions } from '@react-navigation/native';
-import { delay } from 'es-toolkit';
 import { useRef, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import DraftNotice from '../../../components/log/DraftNotice.jsx';
@@ -9,6 +8,7 @@ import Card from '../../../components/ui/Card.jsx';
 import Segments from '../../../components/ui/Segments.jsx';
 import { useRecordForm } from '../../../hooks/useRecordForm.js';
 import { tick } from '../../../services/device/haptics.js';
+import { withinTime } from '../../../services/timeLimit.js';
 import { selectDraftFields } from '../../../store/catchDrafts.js';
 import { selectToday } from '../../../store/lifecycle.js';
 import { selectCatches, selectRecord } from '../../../store/logbook/index.js';
@@ -53,7 +53,7 @@ const CatchForm = ({ params, original, onStartOver }) => {
   const photoPicked = useRef(null);
 
   const beforeSave = async () => {
-    if (photoPicked.current) await Promise.race([photoPicked.current, delay(PHOTO_PATIENCE_MS)]);
+    await withinTime(PHOTO_PATIENCE_MS, photoPicked.current);
     await placeFound();
   };
 

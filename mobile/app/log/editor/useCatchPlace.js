@@ -1,7 +1,7 @@
-import { delay } from 'es-toolkit';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { coastAtlas } from '../../../services/atlases.js';
 import { locate } from '../../../services/device/location.js';
+import { withinTime } from '../../../services/timeLimit.js';
 import { placed } from './catchValues.js';
 
 // A browser's permission prompt can be left open for ever.
@@ -54,8 +54,7 @@ export const useCatchPlace = ({ values, getValues, change }, { spotId, like }) =
 
   return {
     placeFound: async () =>
-      getValues('place_source') === 'locating' &&
-      Promise.race([searchEnded(), delay(SAVE_PATIENCE_MS)]),
+      getValues('place_source') === 'locating' && withinTime(SAVE_PATIENCE_MS, searchEnded()),
     findPhone: () => {
       wasAskedFor.current = true;
       change({ place_source: 'locating' });

@@ -2,10 +2,8 @@ import { personalBests, tallyOf } from '@grassline/rules/patterns';
 import { speciesName } from '@grassline/rules/species';
 import { SPOT_TYPES } from '@grassline/rules/spots';
 import { dateOf, dayBounds, toIso } from '@grassline/rules/time';
-import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import Bag from '../../../components/log/Bag.jsx';
-import ButtonPair from '../../../components/log/ButtonPair.jsx';
 import FewAtATime from '../../../components/log/FewAtATime.jsx';
 import {
   catchCount,
@@ -17,6 +15,7 @@ import {
 import { joinFacts } from '../../../components/places/spotWords.js';
 import TideCurve from '../../../components/tides/TideCurve.jsx';
 import { describeDuration } from '../../../components/today/timeWords.js';
+import ButtonPair from '../../../components/ui/ButtonPair.jsx';
 import Card from '../../../components/ui/Card.jsx';
 import IconButton from '../../../components/ui/IconButton.jsx';
 import ListRow from '../../../components/ui/ListRow.jsx';
@@ -26,6 +25,7 @@ import Tag from '../../../components/ui/Tag.jsx';
 import TapButton from '../../../components/ui/TapButton.jsx';
 import TileGrid from '../../../components/ui/TileGrid.jsx';
 import Type from '../../../components/ui/Type.jsx';
+import { useAttempt } from '../../../hooks/useAttempt.js';
 import { selectNowMs } from '../../../store/lifecycle.js';
 import { saveRecord } from '../../../store/logbook/index.js';
 import CatchRow from '../catches/catch-row.jsx';
@@ -65,12 +65,12 @@ const endTrip = (trip) =>
 
 const OpenTripActions = ({ trip }) => {
   const dispatch = useDispatch();
-  const [failure, setFailure] = useState(null);
+  const { attempt, error } = useAttempt();
   return (
     <>
-      {failure && <Notice kind="error" text={failure.message} />}
+      {error && <Notice kind="error" text={error.message} />}
       <ButtonPair
-        second={{ label: 'End trip', onPress: () => dispatch(endTrip(trip)).catch(setFailure) }}
+        second={{ label: 'End trip', onPress: () => attempt('end', () => dispatch(endTrip(trip))) }}
         main={useAddAction('catches', 'Log a catch')}
       />
     </>

@@ -1,8 +1,8 @@
 import { Linking, StyleSheet } from 'react-native';
 import { SPACE } from '../../config/theme.js';
-import Icon from '../ui/Icon.jsx';
-import Tappable from '../ui/Tappable.jsx';
-import Type from '../ui/Type.jsx';
+import Icon from './Icon.jsx';
+import Tappable from './Tappable.jsx';
+import Type from './Type.jsx';
 
 /** @param {{ label: string, url: string }} props - opens in the phone's browser */
 const WebLink = ({ label, url, style }) => (

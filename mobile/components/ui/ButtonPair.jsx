@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../config/theme.js';
-import TapButton from '../ui/TapButton.jsx';
+import TapButton from './TapButton.jsx';
 
 /** @param {{ second: object, main: object }} props - each is the props of a TapButton */
 const ButtonPair = ({ second, main }) => (
@@ -12,7 +12,7 @@ const ButtonPair = ({ second, main }) => (
 
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', gap: SPACE.sm },
-  button: { flex: 1, paddingHorizontal: SPACE.sm },
+  button: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 6 },
 });
 
 export default ButtonPair;

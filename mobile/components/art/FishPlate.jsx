@@ -2,7 +2,7 @@ import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RADIUS, SPACE } from '../../config/theme.js';
 import { SchemeContext } from '../../hooks/useTheme.js';
-import FishArt from '../art/FishArt.jsx';
+import FishArt from './FishArt.jsx';
 
 // Lighter than the chart's water at night, or a cobia would vanish into it.
 const WATER = { light: '#D6EDF7', dark: '#3D6E89' };
