@@ -1,6 +1,8 @@
 import { recordSchema } from '@grassline/rules/validation';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { isEqual, mapValues, pickBy } from 'es-toolkit';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { pickBy } from 'es-toolkit/object/pickBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useDispatch } from 'react-redux';

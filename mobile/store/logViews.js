@@ -1,6 +1,6 @@
 import { personalBests } from '@grassline/rules/patterns';
 import { createSelector } from '@reduxjs/toolkit';
-import { groupBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { selectBoats, selectCatches, selectGear, selectTrips } from './logbook/index.js';
 
 const NONE = [];

@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { dateOf, monthOf } from '../time/index.js';
 
 const SLAM_SPECIES = ['snook', 'redfish', 'trout'];

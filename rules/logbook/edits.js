@@ -1,4 +1,5 @@
-import { isEqual, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { RECORD_FIELDS } from '../validation/index.js';
 
 // Half of one phone's position joined to half of another's would be a place that neither chose.

@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit/array/maxBy';
 
 const startOf = (trip) => Date.parse(trip.started_at);
 

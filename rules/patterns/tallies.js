@@ -1,4 +1,8 @@
-import { countBy, memoize, range, sumBy, uniq } from 'es-toolkit';
+import { countBy } from 'es-toolkit/array/countBy';
+import { uniq } from 'es-toolkit/array/uniq';
+import { memoize } from 'es-toolkit/function/memoize';
+import { range } from 'es-toolkit/math/range';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import { learnBias } from '../scoring/index.js';
 import { bitingSpecies, SPECIES } from '../species/index.js';
 import { coastTime, DAY_MS, MINUTE_MS } from '../time/index.js';

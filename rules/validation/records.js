@@ -1,4 +1,5 @@
-import { mapValues, uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
+import { mapValues } from 'es-toolkit/object/mapValues';
 import { z } from 'zod';
 import { SPECIES_CODES } from '../species/index.js';
 import { degrees, instant, length, name, orNull, spotId, text, uuid } from './fields.js';

@@ -1,5 +1,5 @@
 import { badgeProgress } from '@grassline/rules/badges';
-import { partition } from 'es-toolkit';
+import { partition } from 'es-toolkit/array/partition';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { differenceBy } from 'es-toolkit';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { useEffect, useEffectEvent, useState } from 'react';
 import ChoiceRow from '../../components/ui/ChoiceRow.jsx';
 import SelectField from '../../components/ui/SelectField.jsx';

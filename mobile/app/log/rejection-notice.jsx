@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import Notice from '../../components/ui/Notice.jsx';
 import { KINDS } from './kinds.js';
 

@@ -1,4 +1,4 @@
-import { deburr } from 'es-toolkit';
+import { deburr } from 'es-toolkit/string/deburr';
 import { useState } from 'react';
 import ChoiceRow from '../ui/ChoiceRow.jsx';
 import TextField from '../ui/TextField.jsx';

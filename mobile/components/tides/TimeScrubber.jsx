@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@grassline/rules/time';
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { steppedBy } from '../ui/steppedBy.js';

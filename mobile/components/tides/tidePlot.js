@@ -11,7 +11,7 @@ import {
   slotStartOf,
 } from '@grassline/rules/time';
 import { formatFeet, roundTo } from '@grassline/rules/wording';
-import { clamp } from 'es-toolkit';
+import { clamp } from 'es-toolkit/math/clamp';
 import { withZone } from '../../services/device/zone.js';
 
 export const LINE_PT = 13;

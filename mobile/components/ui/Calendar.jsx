@@ -1,5 +1,5 @@
 import { coastTime, formatDate, parseCoastTime } from '@grassline/rules/time';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../config/theme.js';

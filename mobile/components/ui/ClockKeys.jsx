@@ -1,5 +1,5 @@
 import { coastTime, MINUTE_MS } from '@grassline/rules/time';
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../config/theme.js';
 import Chip from './Chip.jsx';

@@ -1,5 +1,5 @@
 import { createApi, fakeBaseQuery } from '@reduxjs/toolkit/query/react';
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 import { advisoriesRequest } from '../../services/http/advisories.js';
 import { isUnreachable } from '../../services/http/client.js';
 import { outlookRequest, reportRequest, scoresRequest } from '../../services/http/forecasts.js';

@@ -1,6 +1,7 @@
 import { changedFields, isSameMoment } from '@grassline/rules/logbook';
 import { RECORD_FIELDS } from '@grassline/rules/validation';
-import { omit, pick } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
+import { pick } from 'es-toolkit/object/pick';
 
 /**
  * @typedef {object} Entry - all that this phone knows of one record. What the angler sees is the

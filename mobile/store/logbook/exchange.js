@@ -1,6 +1,8 @@
 import { changedFields } from '@grassline/rules/logbook';
 import { RECORD_KINDS } from '@grassline/rules/validation';
-import { differenceBy, isEqual, sortBy } from 'es-toolkit';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { postSync } from '../../services/http/logbook.js';
 import {
   blankEntry,

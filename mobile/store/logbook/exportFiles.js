@@ -1,7 +1,7 @@
 import { catchesAsCsv, catchesAsGpx } from '@grassline/rules/logbook';
 import { dateOf } from '@grassline/rules/time';
 import { RECORD_KINDS } from '@grassline/rules/validation';
-import { orderBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import { coastAtlas } from '../../services/atlases.js';
 import { isUnreachable } from '../../services/http/client.js';
 import { getPhoto } from '../../services/http/media.js';

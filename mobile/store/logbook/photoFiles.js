@@ -1,6 +1,6 @@
 import { PHOTO_SIZES } from '@grassline/rules/logbook';
 import { DAY_MS } from '@grassline/rules/time';
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import { photoNameOf } from './entries.js';
 
 /** A photo added here is named for the time. One fetched from the server goes by its key. */

@@ -3,7 +3,9 @@ import { changedFields, hasMoved, NAMED_BY_ANGLER, tripCovering } from '@grassli
 import { REGION_CODES } from '@grassline/rules/regions';
 import { createAtlas } from '@grassline/rules/spots';
 import { parseRecord } from '@grassline/rules/validation';
-import { isUndefined, omit, omitBy } from 'es-toolkit';
+import { omit } from 'es-toolkit/object/omit';
+import { omitBy } from 'es-toolkit/object/omitBy';
+import { isUndefined } from 'es-toolkit/predicate/isUndefined';
 import { regionAtlases } from '../../services/atlases.js';
 import { withinTime } from '../../services/timeLimit.js';
 import { withLog } from './activeLog.js';

@@ -1,6 +1,9 @@
 import { RECORD_KINDS } from '@grassline/rules/validation';
 import { createAction, createSelector } from '@reduxjs/toolkit';
-import { groupBy, isEqual, mapValues, uniq } from 'es-toolkit';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { uniq } from 'es-toolkit/array/uniq';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 export const logReplaced = createAction('logbook/logReplaced');
 export const logStatusChanged = createAction('logbook/logStatusChanged');

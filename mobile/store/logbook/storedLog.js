@@ -1,5 +1,5 @@
 import { RECORD_KINDS } from '@grassline/rules/validation';
-import { zipObject } from 'es-toolkit';
+import { zipObject } from 'es-toolkit/array/zipObject';
 import { fieldsOf, keyOf } from './entries.js';
 
 // The server's copy of a catch is stored as bare values, which halves the size of a long log.

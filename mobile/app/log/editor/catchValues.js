@@ -1,7 +1,7 @@
 import { NAMED_BY_ANGLER } from '@grassline/rules/logbook';
 import { toIso } from '@grassline/rules/time';
 import { RECORD_FIELDS } from '@grassline/rules/validation';
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 
 /**
  * @typedef {object} CatchValues - a catch's fields as its form holds them, and these. Drafts store

@@ -1,5 +1,6 @@
 import { tripCovering } from '@grassline/rules/logbook';
-import { orderBy, sortBy } from 'es-toolkit';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { describeGear, tripDay, tripHours } from '../../../components/log/logWords.js';

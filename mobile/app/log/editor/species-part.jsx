@@ -3,7 +3,7 @@ import { likelySpecies } from '@grassline/rules/patterns';
 import { SPECIES, speciesName } from '@grassline/rules/species';
 import { monthOf } from '@grassline/rules/time';
 import { useNavigation } from '@react-navigation/native';
-import { sortBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit/array/sortBy';
 import { useState } from 'react';
 import { useStore } from 'react-redux';
 import SpeciesGrid from '../../../components/log/SpeciesGrid.jsx';

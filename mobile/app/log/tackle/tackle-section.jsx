@@ -1,6 +1,6 @@
 import { countOf } from '@grassline/rules/wording';
 import { useNavigation } from '@react-navigation/native';
-import { countBy } from 'es-toolkit';
+import { countBy } from 'es-toolkit/array/countBy';
 import { useSelector } from 'react-redux';
 import TackleArt from '../../../components/art/TackleArt.jsx';
 import { catchCount, describeBoat, describeGear } from '../../../components/log/logWords.js';

@@ -1,7 +1,7 @@
 import { speciesName } from '@grassline/rules/species';
 import { HOUR_MS, toIso } from '@grassline/rules/time';
 import { RECORD_FIELDS } from '@grassline/rules/validation';
-import { pick } from 'es-toolkit';
+import { pick } from 'es-toolkit/object/pick';
 import { useDispatch, useSelector } from 'react-redux';
 import FishPlate from '../../../components/art/FishPlate.jsx';
 import FewAtATime from '../../../components/log/FewAtATime.jsx';

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array/uniq';
 import { useSelector } from 'react-redux';
 import { useSpotsAtHand } from '../../../hooks/useSpotsAtHand.js';
 import { selectToday } from '../../../store/lifecycle.js';

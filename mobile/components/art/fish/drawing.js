@@ -1,4 +1,5 @@
-import { memoize, range } from 'es-toolkit';
+import { memoize } from 'es-toolkit/function/memoize';
+import { range } from 'es-toolkit/math/range';
 import { BLACK, disc, inked } from './marks.js';
 import { bodyOf, finOf, path, pectoralOf, tailOf } from './outline.js';
 import { RESIDENTS } from './residents.js';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { range } from 'es-toolkit/math/range';
 import { path, smoothly } from './outline.js';
 
 /** Each mark is a function from a body to the props of one Path. */
