@@ -20,7 +20,7 @@ const A_REDFISH = {
 };
 
 /** A phone whose `signal` and clock error `skewMs` a test may change, once its first sync is over. */
-const startLogPhone = async ({ signal = ONLINE, skewMs = 0, ...options }) => {
+export const startLogPhone = async ({ signal = ONLINE, skewMs = 0, ...options }) => {
   const { stack } = options;
   const phone = { signal, skewMs, requests: [] };
   const http = createHttpClient(stack.address);
