@@ -8,7 +8,7 @@ const LOCATION_NOTICES = {
   searching: { text: 'Finding your location…' },
   denied: { lead: 'Location is off.', text: 'Allow it for Grassline in your phone’s settings.' },
   unavailable: { lead: 'No position yet.', text: 'Check that location is on, and try again.' },
-  off_chart: { lead: 'You are off the chart.', text: 'It runs from Anclote Key to Chokoloskee.' },
+  off_chart: { lead: 'You are off the chart.', text: 'It runs from Port Richey to Chokoloskee.' },
 };
 
 /**

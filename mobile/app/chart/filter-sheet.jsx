@@ -1,6 +1,7 @@
 import { SPECIES } from '@grassline/rules/species';
 import { SPOT_TYPES } from '@grassline/rules/spots';
 import { countOf } from '@grassline/rules/wording';
+import { xor } from 'es-toolkit';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Chip from '../../components/ui/Chip.jsx';
@@ -11,7 +12,7 @@ import TapButton from '../../components/ui/TapButton.jsx';
 import Type from '../../components/ui/Type.jsx';
 import { ACCESS_OPTIONS } from '../../config/access.js';
 import { SPACE } from '../../config/theme.js';
-import { NO_KINDS, toggled } from './useSpotFilters.js';
+import { NO_KINDS } from './useSpotFilters.js';
 
 const TYPE_NAMES = Object.entries(SPOT_TYPES).map(([code, { plural }]) => [code, plural]);
 const SPECIES_NAMES = Object.entries(SPECIES).map(([code, { name }]) => [code, name]);
@@ -28,7 +29,7 @@ const Choices = ({ title, names, chosen, onChange }) => (
           role="checkbox"
           label={name}
           isSelected={chosen.includes(code)}
-          onPress={() => onChange(toggled(chosen, code))}
+          onPress={() => onChange(xor(chosen, [code]))}
         />
       ))}
     </ChipRow>

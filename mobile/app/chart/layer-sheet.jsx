@@ -1,4 +1,5 @@
 import { SAFETY_NOTICE } from '@grassline/rules/wording';
+import { xor } from 'es-toolkit';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { describeLayer, LAYERS } from '../../components/chart/layers.js';
@@ -11,7 +12,6 @@ import Sheet from '../../components/ui/Sheet.jsx';
 import TapButton from '../../components/ui/TapButton.jsx';
 import Type from '../../components/ui/Type.jsx';
 import { layersChosen } from '../../store/preferences.js';
-import { toggled } from './useSpotFilters.js';
 
 const LEGEND_TITLE = 'Legend and credits';
 
@@ -73,7 +73,7 @@ const LayerSheet = ({ layers, region, onClose }) => {
           title={name}
           detail={describeLayer(layer, region)}
           isChosen={layers.includes(layer)}
-          onPress={() => dispatch(layersChosen(toggled(layers, layer)))}
+          onPress={() => dispatch(layersChosen(xor(layers, [layer])))}
         />
       ))}
       <TapButton variant="tinted" label={LEGEND_TITLE} onPress={() => setWantsLegend(true)} />

@@ -1,5 +1,6 @@
 import { regionAt } from '@grassline/rules/regions';
 import { formatFeet } from '@grassline/rules/wording';
+import { formatPosition } from '../../components/log/logWords.js';
 import ListRow from '../../components/ui/ListRow.jsx';
 import Notice from '../../components/ui/Notice.jsx';
 import Sheet from '../../components/ui/Sheet.jsx';
@@ -42,11 +43,7 @@ const Reef = ({ reef, onOpenSpot }) => {
         title="Last added to"
         value={String(reef.last_deployed_year ?? 'Not recorded')}
       />
-      <ListRow
-        icon="navigate-outline"
-        title="Position"
-        detail={`${reef.lat.toFixed(4)}° N, ${(-reef.lon).toFixed(4)}° W`}
-      />
+      <ListRow icon="navigate-outline" title="Position" detail={formatPosition(reef)} />
       {spot?.type === 'reef' && (
         <TapButton label="See its forecast" onPress={() => onOpenSpot(spot)} />
       )}

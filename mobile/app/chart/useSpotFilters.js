@@ -4,10 +4,6 @@ import { accessChosen, selectAccess } from '../../store/preferences.js';
 
 export const NO_KINDS = { types: [], species: [] };
 
-/** A list with the value added, or without it if it was there. */
-export const toggled = (list, value) =>
-  list.includes(value) ? list.filter((each) => each !== value) : [...list, value];
-
 /**
  * The chart's filters, as `matchesFilters` takes them, and a function that changes some. Access is
  * the angler's remembered answer; types and species last until the app closes.

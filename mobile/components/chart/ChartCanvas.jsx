@@ -3,6 +3,7 @@ import { useEffect, useImperativeHandle, useMemo, useRef, useState } from 'react
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { useSize } from '../../hooks/useSize.js';
 import ChartDrawing from './ChartDrawing.jsx';
 import { OWN_LAYER } from './browserHints.js';
 import { fitCamera, fromScreen, stillServes, toScreen, zoomAbout } from './plan/camera.js';
@@ -10,7 +11,6 @@ import { NO_INSETS, planView } from './plan/planView.js';
 import { MARGIN_PT, useCamera } from './useCamera.js';
 import { useChartColors } from './useChartColors.js';
 import { useChartGesture } from './useChartGesture.js';
-import { useSize } from './useSize.js';
 import { useSteadyCallback } from './useSteadyCallback.js';
 import { useWheelAndKeys } from './useWheelAndKeys.js';
 
@@ -20,6 +20,7 @@ const COMMON_M_PER_PT = 32;
 /**
  * The outer view carries the live camera, and the inner one undoes the drawn camera. The inner one
  * is committed together with the paths, so a new drawing never jumps, even under a moving finger.
+ * It lies far outside the outer one, so neither may hide its overflow.
  */
 const Stage = ({ live, drawn, children }) => {
   const { x, y, mPerPt } = live.values;

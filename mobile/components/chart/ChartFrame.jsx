@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { COLUMN, SPACE } from '../../config/theme.js';
+import { useSize } from '../../hooks/useSize.js';
 import { OWN_LAYER } from './browserHints.js';
-import { useSize } from './useSize.js';
 
 /**
  * Floats controls over a chart, and tells the chart what they cover.

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import { useSize } from '../../hooks/useSize.js';
 import { themedStyles } from '../../hooks/useTheme.js';
 import { BARS_HEIGHT_PT } from './HourBars.jsx';
 import { OWN_LAYER } from './browserHints.js';
 import { clamp } from './plan/camera.js';
-import { useSize } from './useSize.js';
 
 const RIM_PT = 2;
 const HELD_SCALE = 1.14;

@@ -31,7 +31,6 @@ const Slider = ({ slotsMs, scores, selectedMs, onSelect, children }) => {
   return (
     <View
       accessible
-      role="slider"
       aria-label="Hour"
       aria-valuemin={0}
       aria-valuemax={slotsMs.length - 1}

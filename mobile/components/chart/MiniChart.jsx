@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Circle, Path } from 'react-native-svg';
 import { bandOf } from '../../config/scoreBands.js';
 import { SPACE } from '../../config/theme.js';
+import { useSize } from '../../hooks/useSize.js';
 import { regionAtlases } from '../../services/atlases.js';
 import ChartDrawing from './ChartDrawing.jsx';
 import CoastCredit from './CoastCredit.jsx';
@@ -14,7 +15,6 @@ import { planStill } from './plan/planStill.js';
 import PositionPin from './PositionPin.jsx';
 import SpotLayer from './SpotLayer.jsx';
 import { useChartColors } from './useChartColors.js';
-import { useSize } from './useSize.js';
 import { usePlainChart } from './usePlainChart.js';
 
 const NEIGHBOUR_OPACITY = 0.4;

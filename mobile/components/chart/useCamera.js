@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import {
   cancelAnimation,
@@ -22,6 +23,7 @@ const useLiveCamera = (start) => {
   const x = useSharedValue(start.x);
   const y = useSharedValue(start.y);
   const mPerPt = useSharedValue(start.mPerPt);
+  const isHeld = useSharedValue(false);
 
   return useMemo(
     () => ({
@@ -47,13 +49,18 @@ const useLiveCamera = (start) => {
         x.set(withDecay({ velocity: -rightPtS * mPerPt.get(), clamp: [left, right] }));
         y.set(withDecay({ velocity: -downPtS * mPerPt.get(), clamp: [top, bottom] }));
       },
-      halt: () => {
+      hold: () => {
         'worklet';
+        isHeld.set(true);
         [x, y, mPerPt].forEach((value) => cancelAnimation(value));
       },
-      values: { x, y, mPerPt },
+      release: () => {
+        'worklet';
+        isHeld.set(false);
+      },
+      values: { x, y, mPerPt, isHeld },
     }),
-    [x, y, mPerPt],
+    [x, y, mPerPt, isHeld],
   );
 };
 
@@ -72,30 +79,30 @@ export const useCamera = (start, size) => {
   const restTimer = useRef(null);
 
   const follow = useCallback(
-    (camera) => {
+    ({ isHeld, ...camera }) => {
+      const moved = (was) => (isEqual(was, camera) ? was : camera);
       const draw = () => {
         latestDrawn.current = camera;
-        setDrawn(camera);
+        setDrawn(moved);
       };
       if (!stillServes(latestDrawn.current, camera, size, MARGIN_PT - HEAD_START_PT)) draw();
+
+      // Under a finger, one slow frame would pass for a rest, whose drawing would slow the next.
       clearTimeout(restTimer.current);
+      if (isHeld) return;
       restTimer.current = setTimeout(() => {
         draw();
-        setResting(camera);
+        setResting(moved);
       }, REST_MS);
     },
     [size],
   );
   useEffect(() => () => clearTimeout(restTimer.current), []);
 
-  const { x, y, mPerPt } = live.values;
+  const { x, y, mPerPt, isHeld: held } = live.values;
   useAnimatedReaction(
-    () => ({ x: x.get(), y: y.get(), mPerPt: mPerPt.get() }),
-    (now, previous) => {
-      const was = previous ?? start;
-      if (now.x !== was.x || now.y !== was.y || now.mPerPt !== was.mPerPt)
-        scheduleOnRN(follow, now);
-    },
+    () => ({ x: x.get(), y: y.get(), mPerPt: mPerPt.get(), isHeld: held.get() }),
+    (state) => scheduleOnRN(follow, state),
   );
 
   return { live, drawn, resting };

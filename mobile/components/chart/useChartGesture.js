@@ -19,7 +19,7 @@ const COASTING = { duration: 450 };
  * Pan with momentum, pinch, double-tap and tap, all on the UI thread.
  * @param {(camera: object, point: { x: number, y: number }) => void} onTap
  */
-export const useChartGesture = ({ read, jumpTo, glideTo, fling, halt }, size, onTap) => {
+export const useChartGesture = ({ read, jumpTo, glideTo, fling, hold, release }, size, onTap) => {
   const pinchOrigin = useSharedValue({ x: 0, y: 0 });
   const hasPinched = useSharedValue(false);
   const momentum = useSharedValue(0);
@@ -30,7 +30,7 @@ export const useChartGesture = ({ read, jumpTo, glideTo, fling, halt }, size, on
       .minDistance(TAP_SLOP_PT)
       .averageTouches(true)
       .onBegin(({ x, y, absoluteX, absoluteY }) => {
-        halt();
+        hold();
         hasBraked.set(momentum.get() > 0);
         hasPinched.set(false);
         if (IS_BROWSER) pinchOrigin.set({ x: absoluteX - x, y: absoluteY - y });
@@ -42,7 +42,8 @@ export const useChartGesture = ({ read, jumpTo, glideTo, fling, halt }, size, on
         fling(velocityX, velocityY);
         momentum.set(1);
         momentum.set(withTiming(0, COASTING));
-      });
+      })
+      .onFinalize(release);
 
     const pinch = Gesture.Pinch().onChange(({ scaleChange, focalX, focalY }) => {
       const { x, y } = pinchOrigin.get();
@@ -70,7 +71,8 @@ export const useChartGesture = ({ read, jumpTo, glideTo, fling, halt }, size, on
     jumpTo,
     glideTo,
     fling,
-    halt,
+    hold,
+    release,
     size,
     onTap,
     pinchOrigin,
