@@ -2,7 +2,7 @@ import { DateTime } from 'luxon';
 import { HOUR_MS } from './durations.js';
 
 /** Every day, month and shown time belongs to this zone, wherever the phone or server is. */
-export const COAST_ZONE = 'America/New_York';
+const COAST_ZONE = 'America/New_York';
 
 const ON_THE_COAST = { zone: COAST_ZONE, locale: 'en-US' };
 

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { SPECIES_CODES } from '../species/index.js';
 import { degrees, instant, length, name, orNull, spotId, text, uuid } from './fields.js';
 
-export const NOTES_MAX_LENGTH = 1000;
+const NOTES_MAX_LENGTH = 1000;
 const TRIP_MAX_SPOTS = 50;
 
 export const GEAR_KINDS = { rod: 'Rod', reel: 'Reel', lure: 'Lure', bait: 'Bait', other: 'Other' };
