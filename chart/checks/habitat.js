@@ -9,6 +9,6 @@ const ORIGINS = {
 for (const kind of ['seagrass', 'oyster', 'artificial_reef']) {
   const { origin, features, survey_years: years } = await readHabitatLayer(kind);
   console.log(
-    `Habitat, ${kind}: ${features.length} features of ${years.join('–')}, from ${ORIGINS[origin]}`,
+    `Habitat, ${kind}: ${features.length} features of ${[...new Set(years)].join('–')}, from ${ORIGINS[origin]}`,
   );
 }
