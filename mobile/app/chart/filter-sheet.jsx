@@ -1,7 +1,7 @@
 import { SPECIES } from '@grassline/rules/species';
 import { SPOT_TYPES } from '@grassline/rules/spots';
 import { countOf } from '@grassline/rules/wording';
-import { xor } from 'es-toolkit';
+import { xor } from 'es-toolkit/array/xor';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Chip from '../../components/ui/Chip.jsx';

@@ -1,5 +1,5 @@
 import { SAFETY_NOTICE } from '@grassline/rules/wording';
-import { xor } from 'es-toolkit';
+import { xor } from 'es-toolkit/array/xor';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { describeLayer, LAYERS } from '../../components/chart/layers.js';
