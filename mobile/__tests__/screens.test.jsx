@@ -137,6 +137,18 @@ test('a screen reader can step the tide curve', async () => {
   await expectShown(/^Wed, 10:\d\d AM/);
 });
 
+test('a closed water’s rule takes the place of the list that it was opened from', async () => {
+  await openApp(api, 'chart');
+  await press('Best spots');
+  await press(/^Stations, launches/);
+  await press('Closed water', 'radio');
+  fireEvent.press((await screen.findAllByText(/^No entry/))[0]);
+  await expectShown('The rule');
+  expect(nativeViews(({ type }) => type === 'Modal')).toHaveLength(1);
+  await press('Close');
+  await expectShown('Around Tampa Bay');
+});
+
 test('a crash in one screen leaves the log usable, and the screen can be tried again', async () => {
   const plot = jest.spyOn(tidePlot, 'plotTide').mockImplementation(() => {
     throw new Error('A fault in the tide curve');

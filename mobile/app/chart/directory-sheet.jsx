@@ -35,20 +35,23 @@ const DirectorySheet = ({ region, onClose }) => {
     .sort((a, b) => b.lat - a.lat)
     .map((place) => ({ kind: section === 'launch' ? place.kind : section, place }));
 
+  // Side by side, since iOS leaves the outer of two nested sheets up when they close together.
   return (
-    <Sheet isOpen title={`Around ${REGIONS[region].name}`} onClose={onClose}>
-      <Segments label="Kind of place" options={SECTIONS} value={section} onChange={setSection} />
-      {rows.map(({ kind, place }) => (
-        <ListRow
-          key={place.id}
-          leading={<Swatch kind={kind} />}
-          title={place.name}
-          detail={joinFacts([LAUNCH_KINDS[kind]?.name, CLOSURE_NAMES[place.rule], place.season])}
-          onPress={() => opener.open({ kind, place })}
-        />
-      ))}
+    <>
+      <Sheet isOpen={!opener.note} title={`Around ${REGIONS[region].name}`} onClose={onClose}>
+        <Segments label="Kind of place" options={SECTIONS} value={section} onChange={setSection} />
+        {rows.map(({ kind, place }) => (
+          <ListRow
+            key={place.id}
+            leading={<Swatch kind={kind} />}
+            title={place.name}
+            detail={joinFacts([LAUNCH_KINDS[kind]?.name, CLOSURE_NAMES[place.rule], place.season])}
+            onPress={() => opener.open({ kind, place })}
+          />
+        ))}
+      </Sheet>
       <PlaceSheet opener={opener} />
-    </Sheet>
+    </>
   );
 };
 

@@ -1,4 +1,4 @@
-import { createContext, use, useLayoutEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -11,12 +11,11 @@ import { themedStyles } from '../../hooks/useTheme.js';
 
 const IOS_FADE_OUT_MS = 400;
 
-/** The overlays that are open side by side, each as the function that shows it. */
-const QueueContext = createContext([]);
+/** The overlays that are open, each as the function that shows it. */
+const queue = [];
 
-/** iOS never shows a Modal that opens while another beside it is still up, so they take turns. */
+/** iOS never shows a Modal that opens while another is still up, so they take turns. */
 const useTurn = () => {
-  const queue = use(QueueContext);
   const [hasTurn, setHasTurn] = useState(false);
 
   useLayoutEffect(() => {
@@ -31,14 +30,13 @@ const useTurn = () => {
     };
     if (queue.push(show) === 1) show();
     return Platform.OS === 'ios' ? () => setTimeout(leave, IOS_FADE_OUT_MS) : leave;
-  }, [queue]);
+  }, []);
 
   return hasTurn;
 };
 
 const OpenOverlay = ({ label, onClose, style, children }) => {
   const styles = useStyles();
-  const [innerQueue] = useState([]);
   if (!useTurn()) return null;
   return (
     <Modal
@@ -55,13 +53,16 @@ const OpenOverlay = ({ label, onClose, style, children }) => {
         style={[styles.scrim, style]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <QueueContext value={innerQueue}>{children}</QueueContext>
+        {children}
       </KeyboardAvoidingView>
     </Modal>
   );
 };
 
-/** Dims the screen behind a Sheet or Dialog. A tap outside, Escape or Android's back closes it. */
+/**
+ * Dims the screen behind a Sheet or Dialog. A tap outside, Escape or Android's back closes it.
+ * Only one shows at a time, so never put one inside another.
+ */
 const Overlay = ({ isOpen, ...overlay }) => (isOpen ? <OpenOverlay {...overlay} /> : null);
 
 const useStyles = themedStyles((colors) => ({

@@ -27,7 +27,6 @@ export const steppedBy = (step) =>
       }
     : {
         // iOS has no trait for the role `slider`, and VoiceOver would not step it.
-        role: undefined,
         accessibilityRole: 'adjustable',
         accessibilityActions: READER_ACTIONS,
         onAccessibilityAction: ({ nativeEvent }) => step(READER_STEPS[nativeEvent.actionName]),
