@@ -134,7 +134,8 @@ test('with no signal Today opens on what it has, and after a day keeps only tide
   await openAsMember(page, stack);
   await expect(shownText(page, NONE)).toBeVisible();
   await page.waitForFunction(
-    () => Object.keys(localStorage).filter((key) => /forecast.+2027/.test(key)).length === 4,
+    () =>
+      Object.keys(localStorage).filter((key) => /forecast.+\/pro\/.+2027/.test(key)).length === 4,
   );
 
   const restoreSignal = await cutOffApi(page);
