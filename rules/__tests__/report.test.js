@@ -190,7 +190,8 @@ describe('a year of reports in any weather', () => {
         report.lures.length >= 3 &&
         report.lure_advice.every(({ species }) => report.species.includes(species)),
       'daylight window': report.daylight_window
-        ? !during(report.daylight_window, station.daylight).includes('night')
+        ? !during(report.daylight_window, station.daylight).includes('night') &&
+          Date.parse(report.daylight_window.start) >= nowMs
         : !inWindow(station.daylight).includes('night'),
       'hours left':
         Date.parse(window.end) <= nowMs

@@ -46,7 +46,7 @@ export * from './replies.js';
  * For Pro:
  * @property {ReportWindow | null} [remaining_window] - the best of today's hours from this one on;
  *   null until `window` has passed, and when under two slots are left
- * @property {ReportWindow | null} [daylight_window] - null unless `window` is at night
+ * @property {ReportWindow | null} [daylight_window] - the best of the daylight left; null unless `window` is at night
  * @property {string} [tide_story]
  * @property {{ station_id: string, station_name: string, range_ft: number,
  *   turns: { time: string, height_ft: number, kind: 'high' | 'low' }[] }} [tide] - at the station

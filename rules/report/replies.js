@@ -49,9 +49,10 @@ export const writeReportBody = (facts) => {
 const otherWindows = (facts, window, nowMs) => {
   const isLeft = (slot) => Date.parse(facts.day.hours[slot]) + HOUR_MS > nowMs;
   const isLit = (slot) => facts.sky.lights[slot] !== 'night';
+  const isLitAndLeft = (slot) => isLit(slot) && isLeft(slot);
   return {
     remaining_window: window.slots.some(isLeft) ? null : bestWindowOf(facts, isLeft),
-    daylight_window: window.slots.every(isLit) ? null : bestWindowOf(facts, isLit),
+    daylight_window: window.slots.every(isLit) ? null : bestWindowOf(facts, isLitAndLeft),
   };
 };
 
