@@ -1,4 +1,4 @@
-import { button, expectAccessible } from './support/app.js';
+import { button, doubleTap, expectAccessible } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 
 const step = (page, number) => page.getByRole('img', { name: `Step ${number} of 3` });
@@ -29,7 +29,8 @@ test('onboarding paints first, survives being closed half-way, and never returns
   });
   await page.reload();
   await expect(step(page, 2)).toBeVisible();
-  await button(page, 'Next').click();
+  await expectAccessible(page);
+  await doubleTap(page, button(page, 'Next'));
   await expect(page.getByRole('radio', { name: 'Both' })).toBeChecked();
   await page.getByRole('radio', { name: /^Naples/ }).click();
   await page.getByRole('radio', { name: 'Shore' }).click();
@@ -54,7 +55,7 @@ test.describe('on the smallest phone', () => {
   }) => {
     await page.goto('/', { waitUntil: 'networkidle' });
     await context.setOffline(true);
-    await button(page, 'Skip').click();
+    await button(page, 'Next').dblclick();
     await expect(page.getByText(/not a safety or navigation device/)).toBeInViewport({ ratio: 1 });
     await expect(button(page, 'Create account')).toBeInViewport({ ratio: 1 });
     await expect(button(page, 'Browse as guest')).toBeInViewport({ ratio: 1 });

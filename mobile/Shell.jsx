@@ -6,6 +6,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import Onboarding from './app/onboarding/index.jsx';
 import Splash from './components/onboarding/Splash.jsx';
 import CrashGuard from './components/ui/CrashGuard.jsx';
+import TapShield from './components/ui/TapShield.jsx';
 import { FONT_FILES } from './config/fonts.js';
 import { PALETTES } from './config/theme.js';
 import { useLazyValue } from './hooks/useLazyValue.js';
@@ -71,6 +72,7 @@ const Shell = ({ serverAddress, billing }) => {
             />
           )}
         </CrashGuard>
+        <TapShield />
       </SafeAreaProvider>
     </SchemeContext>
   );

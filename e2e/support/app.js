@@ -1,6 +1,10 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
+const DOUBLE_TAP_GAP_MS = 200;
+// The page's clock can only be paused at a time that it has not reached yet.
+const PAUSE_AHEAD_MS = 10_000;
+
 /** Opens the app as someone who has been through onboarding. */
 export const openApp = async (page, path = '/', preferences = {}) => {
   await page.addInitScript(
@@ -15,6 +19,18 @@ export const openApp = async (page, path = '/', preferences = {}) => {
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 export const heading = (page, name) => page.getByRole('heading', { name, exact: true });
+
+/** Two taps in one place, as far apart as a thumb makes them. */
+export const doubleTap = async (page, control) => {
+  await control.hover();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_AHEAD_MS);
+  for (let taps = 0; taps < 2; taps++) {
+    await page.mouse.down();
+    await page.mouse.up();
+    await page.clock.runFor(DOUBLE_TAP_GAP_MS);
+  }
+  await page.clock.resume();
+};
 
 export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 

@@ -81,7 +81,12 @@ const Onboarding = ({ preferences, onChange, onFinish }) => {
             </View>
           ) : (
             <View style={styles.buttons}>
-              <TapButton isPill label="Next" onPress={() => pager.current.slideTo(index + 1)} />
+              <TapButton
+                isPill
+                isRepeatable={index + 1 < lastIndex}
+                label="Next"
+                onPress={() => pager.current.slideOn()}
+              />
               <TapButton
                 isPill
                 variant="plain"

@@ -8,18 +8,27 @@ import { ScrollView, StyleSheet } from 'react-native';
  * @param {React.ReactNode[]} props.panels
  * @param {number} props.index - the panel in view
  * @param {(index: number) => void} props.onIndexChange
- * @param {React.Ref<{ slideTo: (index: number) => void }>} props.ref
+ * @param {React.Ref<{ slideTo: (index: number) => void, slideOn: () => void }>} props.ref
  */
 const Pager = ({ panels, index, widthPt, onIndexChange, ref }) => {
   const track = useRef(null);
+  const headedFor = useRef(null);
   // The panels out of view wait until the first one is painted.
   const drawsAll = useDeferredValue(true, false);
 
   const moveTo = (panel, animated) => track.current.scrollTo({ x: panel * widthPt, animated });
-  useImperativeHandle(ref, () => ({ slideTo: (panel) => moveTo(panel, true) }));
+  const slideTo = (panel) => {
+    headedFor.current = Math.min(panel, panels.length - 1);
+    moveTo(headedFor.current, true);
+  };
+  useImperativeHandle(ref, () => ({
+    slideTo,
+    slideOn: () => slideTo((headedFor.current ?? index) + 1),
+  }));
 
   const followSwipe = ({ nativeEvent }) => {
     const nearest = Math.round(nativeEvent.contentOffset.x / widthPt);
+    if (nearest >= headedFor.current) headedFor.current = null;
     if (nearest !== index && panels[nearest]) onIndexChange(nearest);
   };
 

@@ -53,8 +53,8 @@ const ClockKeys = ({ atMs, onChange }) => {
             onChange={(chosen) => set({ hour: chosen + dialHour })}
           />
         </View>
-        <Chip label="−1 min" onPress={() => onChange(atMs - MINUTE_MS)} />
-        <Chip label="+1 min" onPress={() => onChange(atMs + MINUTE_MS)} />
+        <Chip isRepeatable label="−1 min" onPress={() => onChange(atMs - MINUTE_MS)} />
+        <Chip isRepeatable label="+1 min" onPress={() => onChange(atMs + MINUTE_MS)} />
       </View>
     </>
   );

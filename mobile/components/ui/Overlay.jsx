@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState } from 'react';
+import { createContext, use, useEffect, useLayoutEffect, useState } from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -8,11 +8,15 @@ import {
   StyleSheet,
 } from 'react-native';
 import { themedStyles } from '../../hooks/useTheme.js';
+import TapShield from './TapShield.jsx';
 
 const IOS_FADE_OUT_MS = 400;
 
 /** The overlays that are open, each as the function that shows it. */
 const queue = [];
+
+/** Whether the screen that an overlay belongs to is the one on show. */
+export const InFrontContext = createContext(true);
 
 /** iOS never shows a Modal that opens while another is still up, so they take turns. */
 const useTurn = () => {
@@ -37,6 +41,13 @@ const useTurn = () => {
 
 const OpenOverlay = ({ label, onClose, style, children }) => {
   const styles = useStyles();
+
+  // A browser's Back button or a link can change the screen from under an open overlay.
+  const isInFront = use(InFrontContext);
+  useEffect(() => {
+    if (!isInFront) onClose();
+  }, [isInFront, onClose]);
+
   if (!useTurn()) return null;
   return (
     <Modal
@@ -55,6 +66,7 @@ const OpenOverlay = ({ label, onClose, style, children }) => {
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         {children}
       </KeyboardAvoidingView>
+      <TapShield />
     </Modal>
   );
 };
