@@ -41,6 +41,9 @@ test('a refusal, a purchase, a refund and an expiry each leave the right plan', 
   await expect(heading(page, 'Free plan')).toBeVisible();
 
   await openTab(page, 'Today');
+  // These two arrive above the lock, and move it.
+  await expect(heading(page, 'Morning report')).toBeVisible();
+  await expect(shownText(page, 'Pick a home water')).toBeVisible();
   await tap('Unlock with Pro: The full morning report', 'Subscribe', 'Approve the payment', 'Done');
   await expect(heading(page, 'What to throw')).toBeVisible();
   await openTab(page, 'Settings');

@@ -64,6 +64,13 @@ test('signing out warns of unsent work, and Settings still serves the guest', as
 
   await button(page, 'Sign out').click();
   await expect(shownText(page, '1 change not sent yet.')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  const behind = page.getByRole('button', { name: 'Sign out', includeHidden: true });
+  await behind.focus();
+  await expect(behind).not.toBeFocused();
+  await openTab(page, 'Settings');
+  await button(page, 'Sign out').click();
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(button(page, 'Sign in')).toBeInViewport();
   await expect.poll(() => Session.count()).toBe(0);

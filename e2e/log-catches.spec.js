@@ -1,4 +1,4 @@
-import { button, expectAccessible, openTab, shownText } from './support/app.js';
+import { button, expectAccessible, shownText } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 import {
   cameraPhoto,
@@ -123,8 +123,8 @@ test('a draft survives a reload, a full phone and the back button', async ({ pag
   await expect(page.getByRole('img', { name: 'Photo of this catch' })).toBeVisible();
 
   await button(page, 'Back').click();
+  await expectAccessible(page);
   await button(page, 'Finish later').click();
-  await openTab(page, 'Log');
   await page.getByRole('button', { name: /Unfinished catch/ }).click();
   await expect(choice(page, 'Tripletail')).toBeChecked();
 
@@ -204,6 +204,7 @@ test.describe('on a phone in Denver', () => {
     await selectField(page, 'Place').click();
     await expect(page.getByRole('dialog').locator('svg').first()).toBeVisible();
     await page.getByRole('img', { name: 'Chart. Tap to place the pin.' }).tap();
+    await expectAccessible(page);
     await button(page, 'Use this pin').click();
     await button(page, 'Save catch').click();
     await expect(catchRows(page, 'Seatrout')).toHaveAccessibleName(/7:30 AM ET.*Wind not recorded/);

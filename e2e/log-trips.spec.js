@@ -41,6 +41,7 @@ test.describe('on the water', () => {
     ]);
     expect(question.type()).toBe('beforeunload');
     await question.dismiss();
+    await expectAccessible(page);
     await button(page, 'Save boat').click();
     await expect(selectField(page, 'Boat')).toContainText('Mullet Run');
     await button(page, 'Add spots').click();
@@ -70,6 +71,7 @@ test.describe('on the water', () => {
     await expect(button(page, 'Dismiss badge')).toHaveCount(0);
 
     await openTab(page, 'Trips');
+    await expectAccessible(page);
     await buttonLike(page, /Under way 4 catches/).click();
     await expect(buttonLike(page, /John.s Pass Bridge Bridge · 0 catches/)).toBeVisible();
     await expectAccessible(page);
@@ -94,6 +96,7 @@ test('a guest reaches the form through Create account, and without location is a
 }) => {
   await openApp(page, '/log');
   await expect(shownText(page, 'No catches yet')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Log a catch').click();
   await page.getByLabel('Email', { exact: true }).fill('new@example.com');
   await page.getByLabel('Password', { exact: true }).fill('tight-lines');
@@ -164,6 +167,7 @@ test('a long log reaches a new phone, filters, and shows its gear and patterns',
   await page.getByLabel('Name').fill('Weedless spoon');
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
+  await expectAccessible(page);
   await button(page, 'Save gear').click();
   await buttonLike(page, /^Skinny Dipper/).click();
   await button(page, 'Delete boat').click();

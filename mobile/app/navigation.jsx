@@ -7,7 +7,6 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
 import { use } from 'react';
-import CrashGuard from '../components/ui/CrashGuard.jsx';
 import { PALETTES } from '../config/theme.js';
 import { SchemeContext } from '../hooks/useTheme.js';
 import { ACCOUNT_SCREENS } from './account/screens.js';
@@ -15,11 +14,12 @@ import SessionUsher from './account/session-usher.jsx';
 import BadgeCelebration from './log/badge-celebration.jsx';
 import { LOG_SCREENS } from './log/screens.js';
 import { PLACE_SCREENS } from './places/screens.js';
+import ScreenFrame from './shared/screen-frame.jsx';
 import Tabs, { TAB_PATHS } from './tabs/index.jsx';
 
 const Stack = createNativeStackNavigator();
 
-/** Each is `{ name, path, title, component }`. Paths stay clear of the API's, which shares the host. */
+/** Each is `{ name, path, title, component, tab? }`. Paths stay clear of the API's, which shares the host. */
 export const SCREENS = [...PLACE_SCREENS, ...LOG_SCREENS, ...ACCOUNT_SCREENS];
 
 const LINKING = {
@@ -47,10 +47,16 @@ const PAGE_TITLE = {
 };
 
 const guardScreen = ({ children, navigation }) => (
-  <CrashGuard onLeave={navigation.canGoBack() ? navigation.goBack : undefined}>
+  <ScreenFrame onLeave={navigation.canGoBack() ? navigation.goBack : undefined}>
     {children}
-  </CrashGuard>
+  </ScreenFrame>
 );
+
+/** A link or a reload opens one screen, whose Back leads to the tab that it belongs to. */
+const TabsUnderScreen = ({ navigation }) => {
+  const opened = navigation.getState().routes.at(-1);
+  return <Tabs wantedTab={SCREENS.find(({ name }) => name === opened.name)?.tab} />;
+};
 
 /** @param {{ wantsAccount: boolean }} props - whether onboarding ended with "Create account" */
 const Navigation = ({ wantsAccount }) => {
@@ -64,7 +70,7 @@ const Navigation = ({ wantsAccount }) => {
       onReady={() => wantsAccount && navigation.navigate('CreateAccount')}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
-        <Stack.Screen name="Tabs" component={Tabs} />
+        <Stack.Screen name="Tabs" component={TabsUnderScreen} />
         {SCREENS.map(({ name, title, component }) => (
           <Stack.Screen key={name} name={name} component={component} options={{ title }} />
         ))}

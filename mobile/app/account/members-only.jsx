@@ -19,7 +19,12 @@ export const forMembers = ({ component: Screen, ...screen }) => {
           title="Sign in first"
           hint="This screen belongs to your account."
         >
-          <TapButton label="Sign in" onPress={() => navigation.navigate('LogIn')} />
+          <TapButton isPill label="Sign in" onPress={() => navigation.navigate('LogIn')} />
+          <TapButton
+            variant="plain"
+            label="Create account"
+            onPress={() => navigation.navigate('CreateAccount')}
+          />
         </EmptyState>
       </Page>
     );

@@ -10,12 +10,7 @@ import { forMembers } from './members-only.jsx';
 import NewPassword from './new-password.jsx';
 import Paywall from './paywall.jsx';
 
-export const ACCOUNT_SCREENS = [
-  { name: 'CreateAccount', path: 'join', title: 'Create account', component: CreateAccount },
-  { name: 'LogIn', path: 'sign-in', title: 'Sign in', component: LogIn },
-  { name: 'MailCode', path: 'sign-in/code', title: 'Enter your code', component: MailCode },
-  { name: 'MailLink', path: MAIL_LINK_PATH, title: 'Sign in', component: MailLink },
-  { name: 'Paywall', path: 'pro', title: 'Pro', component: Paywall },
+const SETTINGS_SCREENS = [
   { name: 'StoredData', path: 'settings/privacy', title: 'What we store', component: StoredData },
   { name: 'Credits', path: 'settings/credits', title: 'Data credits', component: Credits },
   forMembers({
@@ -30,4 +25,13 @@ export const ACCOUNT_SCREENS = [
     title: 'Delete account',
     component: DeleteAccount,
   }),
+];
+
+export const ACCOUNT_SCREENS = [
+  { name: 'CreateAccount', path: 'join', title: 'Create account', component: CreateAccount },
+  { name: 'LogIn', path: 'sign-in', title: 'Sign in', component: LogIn },
+  { name: 'MailCode', path: 'sign-in/code', title: 'Enter your code', component: MailCode },
+  { name: 'MailLink', path: MAIL_LINK_PATH, title: 'Sign in', component: MailLink },
+  { name: 'Paywall', path: 'pro', title: 'Pro', component: Paywall },
+  ...SETTINGS_SCREENS.map((screen) => ({ ...screen, tab: 'Settings' })),
 ];

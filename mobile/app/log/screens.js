@@ -13,4 +13,4 @@ export const LOG_SCREENS = [
   { name: 'TripDetail', path: 'trip/:tripId', title: 'Trip', component: TripDetail },
   { name: 'BoatEditor', path: 'boat-editor', title: 'Boat', component: BoatEditor },
   { name: 'GearEditor', path: 'gear-editor', title: 'Gear', component: GearEditor },
-].map(forMembers);
+].map((screen) => forMembers({ ...screen, tab: 'Log' }));

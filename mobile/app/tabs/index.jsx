@@ -1,9 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useState } from 'react';
 import { useStore } from 'react-redux';
-import CrashGuard from '../../components/ui/CrashGuard.jsx';
 import TabBar from '../../components/ui/TabBar.jsx';
 import { selectUser } from '../../store/session/index.js';
+import ScreenFrame from '../shared/screen-frame.jsx';
 import ChartTab from './chart.jsx';
 import LogTab from './log.jsx';
 import SettingsTab from './settings.jsx';
@@ -24,11 +24,13 @@ const drawTabBar = ({ state, navigation }) => (
   <TabBar tabs={TABS} activeName={state.routeNames[state.index]} onSelect={navigation.navigate} />
 );
 
-const guardTab = ({ children }) => <CrashGuard>{children}</CrashGuard>;
+const guardTab = ({ children }) => <ScreenFrame>{children}</ScreenFrame>;
 
-const Tabs = () => {
+const Tabs = ({ wantedTab }) => {
   const store = useStore();
-  const [openingTab] = useState(() => (selectUser(store.getState()) ? 'Today' : 'Chart'));
+  const [openingTab] = useState(
+    () => wantedTab ?? (selectUser(store.getState()) ? 'Today' : 'Chart'),
+  );
   return (
     <Tab.Navigator
       initialRouteName={openingTab}
