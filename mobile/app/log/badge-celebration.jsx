@@ -1,6 +1,6 @@
 import { badgeProgress } from '@grassline/rules/badges';
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import BadgeBanner from '../../components/log/BadgeBanner.jsx';
 import { markCelebrated, selectBadgesToCelebrate } from '../../store/logbook/index.js';
@@ -14,24 +14,26 @@ const BadgeCelebration = () => {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const codes = useSelector(selectBadgesToCelebrate);
-  const [dismissed, setDismissed] = useState(null);
-  const badges = useMemo(
-    () => BADGES.filter(({ code }) => codes !== dismissed && codes.includes(code)),
-    [codes, dismissed],
-  );
+  const [shownCodes, setShownCodes] = useState([]);
+  const [lastCodes, setLastCodes] = useState(null);
+  if (codes !== lastCodes) {
+    setLastCodes(codes);
+    if (codes.length > 0) setShownCodes([...shownCodes, ...codes]);
+  }
 
   // On a phone too full to note it, the banner still goes, and returns at the next launch.
-  const dismiss = useCallback(() => {
-    setDismissed(codes);
-    dispatch(markCelebrated(codes)).catch(() => {});
+  useEffect(() => {
+    if (codes.length > 0) dispatch(markCelebrated(codes)).catch(() => {});
   }, [dispatch, codes]);
 
   useEffect(() => {
-    if (badges.length === 0) return undefined;
-    const timer = setTimeout(dismiss, SHOWN_FOR_MS);
+    if (shownCodes.length === 0) return undefined;
+    const timer = setTimeout(() => setShownCodes([]), SHOWN_FOR_MS);
     return () => clearTimeout(timer);
-  }, [badges, dismiss]);
+  }, [shownCodes]);
 
+  const badges = BADGES.filter(({ code }) => shownCodes.includes(code));
+  const dismiss = () => setShownCodes([]);
   const open = () => {
     dismiss();
     openLog(navigation, { section: 'badges' });
