@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { catchCount } from '../../components/log/logWords.js';
+import SampleWeatherTag from '../../components/log/SampleWeatherTag.jsx';
 import Card from '../../components/ui/Card.jsx';
 import TapButton from '../../components/ui/TapButton.jsx';
 import Type from '../../components/ui/Type.jsx';
@@ -20,7 +21,7 @@ const SpotCatches = ({ spotId }) => {
   const catches = useSelector(selectCatches);
   const here = useMemo(() => filterCatches(catches, { spotId }), [catches, spotId]);
   return (
-    <Card title="Your catches here">
+    <Card title="Your catches here" aside={<SampleWeatherTag catches={here} />}>
       {!isLoaded && <UnreadLog />}
       {isLoaded && here.length === 0 && (
         <Type tone="muted">None yet. Catches that you log here stay private.</Type>

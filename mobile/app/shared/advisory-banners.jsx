@@ -7,7 +7,6 @@ import AdvisoryText from '../../components/today/AdvisoryText.jsx';
 import Icon from '../../components/ui/Icon.jsx';
 import Notice from '../../components/ui/Notice.jsx';
 import Sheet from '../../components/ui/Sheet.jsx';
-import Tag from '../../components/ui/Tag.jsx';
 import Type from '../../components/ui/Type.jsx';
 import { RADIUS, SPACE } from '../../config/theme.js';
 import { useAdvisories } from '../../hooks/useAdvisories.js';
@@ -47,9 +46,10 @@ const QuietLine = ({ isChecked, isSample, style }) => (
   <View style={[styles.quiet, style]}>
     <Icon name="flag-outline" size={16} tone="muted" />
     <Type variant="detail" tone="muted" style={styles.quietWords}>
-      {isChecked ? 'No advisories in effect' : 'Checking for advisories…'}
+      {isChecked
+        ? joinFacts(['No advisories in effect', isSample && 'Sample'])
+        : 'Checking for advisories…'}
     </Type>
-    {isChecked && isSample && <Tag label="Sample" />}
   </View>
 );
 

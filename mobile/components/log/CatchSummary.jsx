@@ -30,7 +30,8 @@ const Mark = ({ icon, label, tone, style }) => (
  */
 const CatchSummary = ({ fish, photoUri, when, where, isBest = false, style, onPress }) => {
   const styles = useStyles();
-  const isNarrow = useWindowDimensions().width < NARROW_PT;
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < NARROW_PT;
   return (
     <Tappable onPress={onPress} style={[styles.summary, style]}>
       <FishPlate species={fish.species} widthPt={isNarrow ? 68 : 96}>
@@ -61,11 +62,6 @@ const CatchSummary = ({ fish, photoUri, when, where, isBest = false, style, onPr
           <Type variant="detail" tone="muted" numberOfLines={1} style={styles.fill}>
             {when}
           </Type>
-          {fish.conditions?.is_sample && (
-            <Type variant="caption" tone="warning">
-              Sample
-            </Type>
-          )}
           {fish.sync_status === 'local' && (
             <Mark icon="cloud-upload-outline" label="Waiting to sync" tone="muted" />
           )}

@@ -38,8 +38,8 @@ const ConditionsTiles = ({ conditions }) => {
         leading={<MoonDisc phase={moonPhase} sizePt={40} />}
         title={moonPhaseName(moonPhase)}
         detail={joinFacts([
-          solunar !== 'none' && SOLUNAR_NAMES[solunar],
-          LIGHT_NAMES[conditions.light],
+          solunar === 'none' ? 'No feeding period' : SOLUNAR_NAMES[solunar],
+          conditions.light !== 'day' && LIGHT_NAMES[conditions.light],
         ])}
       />
     </>

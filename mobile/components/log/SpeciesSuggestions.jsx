@@ -76,7 +76,7 @@ const SpeciesSuggestions = ({ identification, species, onConfirm, onUnlock }) =>
   return (
     <View style={styles.panel}>
       <Head text={reason} {...HEADS[status]}>
-        {suggestions?.[0].is_sample && <Tag label="Sample" tone="warning" />}
+        {suggestions?.[0].is_sample && <Tag label="Sample" />}
         {status === 'failed' && (
           <TapButton variant="plain" label="Retry" aria-label="Retry photo ID" onPress={retry} />
         )}

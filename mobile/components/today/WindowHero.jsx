@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { RADIUS, SHADOWS, SPACE } from '../../config/theme.js';
 import { themedStyles } from '../../hooks/useTheme.js';
+import { joinFacts } from '../places/spotWords.js';
 import DeepWater from '../ui/DeepWater.jsx';
 import Icon from '../ui/Icon.jsx';
 import Notice from '../ui/Notice.jsx';
@@ -54,7 +55,12 @@ const WindowHero = ({ label, window, basis, timing, isSample, others }) => {
         {Boolean(timing) && <Tag label={timing} />}
       </View>
       <View style={styles.row}>
-        <Type variant="display" tone="onBlue" style={[styles.fill, styles.hours]}>
+        <Type
+          variant="display"
+          tone="onBlue"
+          maxFontSizeMultiplier={1.2}
+          style={[styles.fill, styles.hours]}
+        >
           {describeSpan(spanOf(window))}
         </Type>
         <ScoreBadge score={window.score} sizePt={52} />
@@ -64,9 +70,8 @@ const WindowHero = ({ label, window, basis, timing, isSample, others }) => {
       <View style={styles.basis}>
         <Icon name="location-outline" size={16} tone="onBlue" />
         <Type variant="detail" tone="onBlue" style={styles.fill}>
-          {basis}
+          {joinFacts([basis, isSample && 'Sample'])}
         </Type>
-        {isSample && <Tag label="Sample" />}
       </View>
       {others.map((other) => (
         <OtherWindow key={other.label} {...other} />

@@ -1,7 +1,9 @@
+import { distanceM, nearestTo } from '@grassline/rules/geometry';
 import { useCallback, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { formatPosition } from '../../../components/log/logWords.js';
+import SampleWeatherTag from '../../../components/log/SampleWeatherTag.jsx';
 import Type, { LARGEST_TEXT_SCALE } from '../../../components/ui/Type.jsx';
 import { RADIUS, SHADOWS, SPACE } from '../../../config/theme.js';
 import { themedStyles } from '../../../hooks/useTheme.js';
@@ -11,11 +13,16 @@ import CatchRow from './catch-row.jsx';
 import LogNotices from './log-notices.jsx';
 
 const LINES_PT = 84;
+const NEAR_M = 3000;
 
-// A blank line holds the place of a spot's name while the spots load.
-const placeOf = (fish, atlas) =>
-  atlas.spot(fish.spot_id)?.name ??
-  (fish.spot_id && atlas.spots.length === 0 ? '\u00A0' : formatPosition(fish));
+const placeOf = (fish, atlas) => {
+  // A blank line holds the place of a spot's name while the spots load.
+  if (atlas.spots.length === 0) return fish.spot_id ? '\u00A0' : formatPosition(fish);
+  const spot = atlas.spot(fish.spot_id);
+  if (spot) return spot.name;
+  const nearest = nearestTo(fish, atlas.spots);
+  return distanceM(fish, nearest) <= NEAR_M ? `Near ${nearest.name}` : formatPosition(fish);
+};
 
 /** Rows of one known height, so that only those in view cost anything, however long the log. */
 const CatchList = ({ catches, atlas, summary, empty }) => {
@@ -54,9 +61,12 @@ const CatchList = ({ catches, atlas, summary, empty }) => {
           onLayout={({ nativeEvent }) => setHeaderPt(nativeEvent.layout.height)}
         >
           <LogNotices />
-          <Type variant="eyebrow" tone="muted" aria-live="polite">
-            {summary}
-          </Type>
+          <View style={styles.summary}>
+            <Type variant="eyebrow" tone="muted" aria-live="polite">
+              {summary}
+            </Type>
+            <SampleWeatherTag catches={catches} />
+          </View>
         </View>
       }
       ListEmptyComponent={empty}
@@ -66,6 +76,12 @@ const CatchList = ({ catches, atlas, summary, empty }) => {
 
 const useStyles = themedStyles((colors) => ({
   header: { gap: SPACE.sm, paddingBottom: SPACE.sm },
+  summary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   card: {
     flex: 1,
     marginBottom: SPACE.sm,

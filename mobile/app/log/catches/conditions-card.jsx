@@ -3,10 +3,10 @@ import { stationOfCatch } from '@grassline/rules/logbook';
 import { dateOf, dayBounds } from '@grassline/rules/time';
 import { useDispatch } from 'react-redux';
 import ConditionsTiles from '../../../components/log/ConditionsTiles.jsx';
+import SampleWeatherTag from '../../../components/log/SampleWeatherTag.jsx';
 import TideCurve from '../../../components/tides/TideCurve.jsx';
 import Card from '../../../components/ui/Card.jsx';
 import Notice from '../../../components/ui/Notice.jsx';
-import Tag from '../../../components/ui/Tag.jsx';
 import TapButton from '../../../components/ui/TapButton.jsx';
 import Type from '../../../components/ui/Type.jsx';
 import { useAttempt } from '../../../hooks/useAttempt.js';
@@ -37,10 +37,7 @@ const ConditionsCard = ({ fish, atlas }) => {
   const atMs = Date.parse(fish.caught_at);
   const stationId = stationOfCatch(fish, { atlas, tideTable });
   return (
-    <Card
-      title="At that moment"
-      aside={fish.conditions?.is_sample && <Tag label="Sample weather" tone="warning" />}
-    >
+    <Card title="At that moment" aside={<SampleWeatherTag catches={[fish]} />}>
       {stationId && (
         <>
           <TideCurve stationId={stationId} {...dayBounds(dateOf(atMs))} markMs={atMs} />

@@ -12,6 +12,7 @@ import {
   tripDay,
   tripHours,
 } from '../../../components/log/logWords.js';
+import SampleWeatherTag from '../../../components/log/SampleWeatherTag.jsx';
 import { joinFacts } from '../../../components/places/spotWords.js';
 import TideCurve from '../../../components/tides/TideCurve.jsx';
 import { describeDuration } from '../../../components/today/timeWords.js';
@@ -110,7 +111,7 @@ const TripPage = ({ trip, navigation }) => {
         {boat && <ListRow icon="boat-outline" {...describeBoat(boat)} />}
         {Boolean(trip.notes) && <Type selectable>{trip.notes}</Type>}
       </Card>
-      <Card title="Catches">
+      <Card title="Catches" aside={<SampleWeatherTag catches={catches} />}>
         {catches.length === 0 && (
           <Type tone="muted">
             {isOpen ? 'Every fish that you log from now joins this trip.' : 'No fish on this one.'}
