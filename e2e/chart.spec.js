@@ -1,4 +1,4 @@
-import { button, expectAccessible, openApp, shownText } from './support/app.js';
+import { button, doubleTap, expectAccessible, openApp, shownText } from './support/app.js';
 import {
   chart,
   chartAtRest,
@@ -71,13 +71,14 @@ test('Acceptance 1: a guest gets coloured spots and a locked strip, with no sign
   page,
 }) => {
   await page.goto('/');
-  await button(page, 'Skip').click();
+  await doubleTap(page, button(page, 'Skip'));
   await button(page, 'Browse as guest').click();
 
   await expect(scorePins(page).first()).toBeVisible();
   const colours = Object.keys(await spotColours(page));
   expect(colours.filter((colour) => colour !== GREY).length).toBeGreaterThan(1);
-  await expect(shownText(page, 'Best window today')).toBeVisible();
+  await expect(shownText(page, /^Best today .+ – /)).toBeVisible();
+  await expect(shownText(page, /^Passed · Tomorrow .+ – /)).toBeVisible();
   await expect(shownText(page, /Last updated 9:\d\d AM/)).toBeVisible();
   await expect(hourStrip(page)).toHaveCount(0);
   await expect(page.getByRole('dialog').or(page.getByRole('textbox'))).toHaveCount(0);
@@ -124,7 +125,7 @@ test('Acceptance 5: the shore filter leaves only what can be fished on foot', as
   await button(page, 'Filters').click();
   const sheet = page.getByRole('dialog');
   await sheet.getByRole('checkbox', { name: 'Bridges' }).click();
-  await sheet.getByRole('checkbox', { name: 'Snook' }).click();
+  await sheet.getByRole('checkbox', { name: 'Snook' }).press('Space');
   const bridges = onFoot.filter(
     ({ type, species }) => type === 'bridge' && species.includes('snook'),
   );
@@ -179,6 +180,7 @@ test('the chart pinches, double-taps, wheels and flings, and leads on to the nex
   expect((await restingView(page)).mPerPt).toBeCloseTo(wide.mPerPt, 2);
 
   await page.getByRole('button', { name: /^Region/ }).click();
+  await expectAccessible(page);
   await page.getByRole('radio', { name: 'Charlotte Harbor' }).click();
   await expect(chart(page)).toContainText('Pine Island Sound');
   await chartAtRest(page);
@@ -228,6 +230,7 @@ test('layers, my location, and taps on a station and on closed water', async ({
   await expect(rankedRows(page).first()).toContainText(/\d mi/);
   await button(page, 'Stations, launches, reefs and closed water').click();
   await page.getByRole('radio', { name: 'Reefs' }).click();
+  await expectAccessible(page);
   await page.getByRole('dialog').getByRole('button', { name: /Reef/ }).first().click();
   const reefNote = page.getByRole('dialog', { name: /Reef/ });
   await expect(reefNote).toContainText('Depth');

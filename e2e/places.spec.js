@@ -1,8 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { createMember } from '@grassline/dev/logins.js';
-import { button, expectAccessible, heading, openApp, openTab, shownText } from './support/app.js';
+import {
+  button,
+  doubleTap,
+  expectAccessible,
+  heading,
+  openApp,
+  openTab,
+  shownText,
+} from './support/app.js';
 import { expect, test } from './support/fixtures.js';
-import { catchRows } from './support/log.js';
+import { catchRows, choice } from './support/log.js';
 import { openAsMember } from './support/members.js';
 import { findSpot } from './support/spots.js';
 
@@ -46,6 +54,7 @@ test('Pro sees what is behind a flat’s score, then where to launch', async ({ 
 
   await page.getByRole('button', { name: /^Score now/ }).click();
   await expect(heading(page, 'This hour')).toBeVisible();
+  await expect(shownText(page, /^Low in 2 h 2\d min/)).toBeVisible();
 
   const nearestLaunch = page.getByRole('button', { name: /Boat ramp|Paddle launch/ }).first();
   await expect(nearestLaunch).toContainText(`${flat.launches[0].miles.toFixed(1)} mi`);
@@ -59,8 +68,16 @@ test('Pro sees what is behind a flat’s score, then where to launch', async ({ 
     .click();
   await expect(heading(page, 'By boat')).toBeVisible();
 
-  await button(page, 'Log catch here').click();
-  await expect(button(page, 'Save catch')).toBeVisible();
+  await test.step('a double tap neither undoes itself nor presses the next screen', async () => {
+    await doubleTap(page, button(page, 'Set as home water'));
+    await doubleTap(page, button(page, 'Log catch here'));
+    await expect(button(page, 'Save catch')).toBeEnabled();
+    await expect(page.getByRole('alert')).toHaveCount(0);
+    await choice(page, 'Snook').click();
+    await doubleTap(page, button(page, 'Save catch'));
+    await expect(catchRows(page, 'Snook')).toHaveCount(1);
+    await expect(button(page, 'Remove home water')).toBeVisible();
+  });
 });
 
 test('a guest learns how to reach a pier, and that another is gone', async ({ page, stack }) => {

@@ -26,6 +26,11 @@ describe.each(Object.entries(PALETTES))('the %s palette', (_, colors) => {
   });
 });
 
+test('in the dark, a floating control’s rim stands out from land and water', () => {
+  const { rim, land, water } = PALETTES.dark;
+  expect(Math.min(contrast(rim, land), contrast(rim, water))).toBeGreaterThanOrEqual(3);
+});
+
 test('a score is readable on every band', () => {
   expect(
     [...SCORE_BANDS, UNSCORED_BAND].filter(({ fill, ink }) => contrast(fill, ink) < 4.5),

@@ -11,6 +11,7 @@ const light = {
   rule: '#E2E8F0',
   fieldBorder: '#718096',
   scrim: 'rgba(0, 0, 0, 0.5)',
+  rim: 'transparent',
 
   ink: '#2D3748',
   muted: '#4A5568',
@@ -51,6 +52,7 @@ const dark = {
   rule: '#2E3E4F',
   fieldBorder: '#7F91A5',
   scrim: 'rgba(0, 0, 0, 0.65)',
+  rim: '#7F91A5',
 
   ink: '#EDF2F7',
   muted: '#B4C1CF',
@@ -89,6 +91,12 @@ export const SHADOWS = {
   card: { boxShadow: '0 2px 4px rgba(0, 0, 0, 0.1)' },
   floating: { boxShadow: '0 2px 8px rgba(0, 0, 0, 0.22)' },
 };
+
+/** A control raised over the chart. A shadow cannot be seen in the dark, so there it has a rim. */
+export const floatingOn = ({ surface, rim }) => ({
+  backgroundColor: surface,
+  boxShadow: `0 0 0 1px ${rim}, ${SHADOWS.floating.boxShadow}`,
+});
 
 export const PRESSED = { opacity: 0.6 };
 

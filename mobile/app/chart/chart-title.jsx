@@ -39,12 +39,12 @@ const ChartTitle = ({ region, standing }) => {
         style={styles.title}
       >
         <View style={styles.name}>
-          <Type variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.words}>
+          <Type variant="title" numberOfLines={1} style={styles.words}>
             {name}
           </Type>
           <Icon name="chevron-down" />
         </View>
-        <Type variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
+        <Type variant="caption" tone="muted">
           {age}
         </Type>
       </Tappable>

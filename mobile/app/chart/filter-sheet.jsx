@@ -18,7 +18,7 @@ const TYPE_NAMES = Object.entries(SPOT_TYPES).map(([code, { plural }]) => [code,
 const SPECIES_NAMES = Object.entries(SPECIES).map(([code, { name }]) => [code, name]);
 
 const Choices = ({ title, names, chosen, onChange }) => (
-  <View>
+  <View style={styles.choices}>
     <Type variant="cardTitle" isHeading>
       {title}
     </Type>
@@ -87,6 +87,7 @@ const FilterSheet = ({ filters, spotCount, onChange }) => {
 };
 
 const styles = StyleSheet.create({
+  choices: { marginTop: SPACE.sm },
   chips: { rowGap: 0 },
   footer: { flexDirection: 'row', gap: SPACE.sm },
   show: { flex: 1 },

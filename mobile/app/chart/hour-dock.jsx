@@ -1,9 +1,10 @@
 import { isLowLight, solunarPeriodOf } from '@grassline/rules/sky';
-import { slotsOf, slotStartOf } from '@grassline/rules/time';
+import { addDays, slotsOf, slotStartOf } from '@grassline/rules/time';
 import { formatWind, LIGHT_NAMES, SOLUNAR_NAMES, TIDE_PHASE_NAMES } from '@grassline/rules/wording';
 import { useNavigation } from '@react-navigation/native';
+import { clamp } from 'es-toolkit/math/clamp';
 import { memo, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import HourStrip from '../../components/chart/HourStrip.jsx';
 import { OWN_LAYER, OWN_LAYOUT } from '../../components/chart/browserHints.js';
@@ -12,14 +13,17 @@ import { joinFacts } from '../../components/places/spotWords.js';
 import { describeSpan } from '../../components/today/timeWords.js';
 import Chip from '../../components/ui/Chip.jsx';
 import Type from '../../components/ui/Type.jsx';
-import { RADIUS, SHADOWS, SPACE } from '../../config/theme.js';
+import { RADIUS, SHADOWS, SPACE, TARGET_PT } from '../../config/theme.js';
+import { useForecast } from '../../hooks/useForecast.js';
 import { useShownSlotMs } from '../../hooks/useShownSlotMs.js';
 import { themedStyles } from '../../hooks/useTheme.js';
 import { choiceCleared, slotChosen } from '../../store/forecast/index.js';
 import { selectNowMs } from '../../store/lifecycle.js';
+import { selectRegion } from '../../store/preferences.js';
 import { selectHasPro } from '../../store/session/index.js';
 import DayPicker from '../shared/day-picker.jsx';
 
+const LARGEST_TEXT_SCALE = 1.3;
 const DAY_PICKER = <DayPicker />;
 
 /** `Rising · E 8 mph · Major period`. Tides differ across a region, so far out none is named. */
@@ -34,22 +38,25 @@ const describeHour = (hourly, slot, middle) => {
   ]);
 };
 
+const Line = (props) => (
+  <Type numberOfLines={1} maxFontSizeMultiplier={LARGEST_TEXT_SCALE} {...props} />
+);
+
+/** Its words are laid out apart from the page, so that changing them in a scrub moves nothing else. */
 const Caption = ({ title, detail, children }) => {
   const styles = useStyles();
+  const minHeight = TARGET_PT * clamp(useWindowDimensions().fontScale, 1, LARGEST_TEXT_SCALE);
   return (
-    <View style={styles.head}>
+    <View style={[styles.head, { minHeight }]}>
       <View style={styles.room}>
         <View style={[StyleSheet.absoluteFill, styles.words]}>
-          <Type variant="title" numberOfLines={1} maxFontSizeMultiplier={1.3}>
-            {title}
-          </Type>
-          <Type variant="detail" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          <Line variant="title">{title}</Line>
+          <Line variant="detail" tone="muted">
             {detail}
-          </Type>
+          </Line>
         </View>
       </View>
       {children}
-      {DAY_PICKER}
     </View>
   );
 };
@@ -75,6 +82,7 @@ const Hours = ({ forecast, slotsMs, nowMs, spots, middle }) => {
     <>
       <Caption title={slotLabels(slotsMs).names[slot]} detail={describeHour(hourly, slot, middle)}>
         {slotMs !== slotStartOf(nowMs) && <NowChip />}
+        {DAY_PICKER}
       </Caption>
       <HourStrip
         slotsMs={slotsMs}
@@ -88,15 +96,28 @@ const Hours = ({ forecast, slotsMs, nowMs, spots, middle }) => {
   );
 };
 
+const PassedWindow = ({ forecast }) => {
+  const next = useForecast(useSelector(selectRegion), addDays(forecast.date, 1)).forecast?.window;
+  return (
+    <Caption
+      title={`Best today ${describeSpan(forecast.window)}`}
+      detail={joinFacts(['Passed', next && `Tomorrow ${describeSpan(next)}`])}
+    />
+  );
+};
+
 const WindowOnly = ({ forecast, slotsMs, nowMs }) => {
   const navigation = useNavigation();
   const best = forecast?.window;
   return (
     <>
-      <Caption
-        title={best ? describeSpan(best) : 'No window yet'}
-        detail={joinFacts(['Best window today', best?.endMs <= nowMs && 'passed'])}
-      />
+      {best?.endMs <= nowMs ? (
+        <PassedWindow forecast={forecast} />
+      ) : (
+        <Caption title={best ? describeSpan(best) : 'No window yet'} detail="Best window today">
+          {DAY_PICKER}
+        </Caption>
+      )}
       <HourStrip
         isLocked
         slotsMs={slotsMs}
@@ -129,7 +150,7 @@ const HourDock = ({ date, ...props }) => {
 
 const useStyles = themedStyles((colors) => ({
   dock: {
-    gap: 2,
+    gap: SPACE.xs,
     paddingVertical: 6,
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.card,

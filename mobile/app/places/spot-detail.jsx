@@ -82,7 +82,7 @@ const KnownSpot = ({ spot, openingMs, navigation }) => {
       <AdvisoryBanners region={spot.region} isCompact />
       <SpotWarnings spot={spot} date={date} />
       <StandingNotice standing={standing} />
-      <SpotFigures spot={spot} date={date} window={window} onPickSlot={pickSlot} />
+      <SpotFigures spot={spot} date={date} window={window} slotMs={slotMs} onPickSlot={pickSlot} />
       {hasPro && (
         <SpotHours
           spot={spot}

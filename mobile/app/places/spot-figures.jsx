@@ -1,6 +1,7 @@
 import { formatDate } from '@grassline/rules/time';
 import { useDispatch, useSelector } from 'react-redux';
 import KeyFigures from '../../components/places/KeyFigures.jsx';
+import { tideFigures } from '../../components/tides/tideFigures.js';
 import { describeDay, describeDuration, describeSpan } from '../../components/today/timeWords.js';
 import { useForecast } from '../../hooks/useForecast.js';
 import { dateChosen } from '../../store/forecast/index.js';
@@ -14,13 +15,14 @@ const describeWait = ({ startMs, endMs }, nowMs) => {
 
 /**
  * A spot's own best window, beside the score that the heading doesn't show. For Pro that is the
- * score now; for others, the one that coloured the spot on their chart.
+ * score now, or the next tide when the heading has it; for others, the one that coloured their chart.
  *
  * @param {object} props
  * @param {{ startMs: number, endMs: number } | null} props.window
+ * @param {number} props.slotMs - the hour whose score is in the heading
  * @param {(slotMs: number) => void} props.onPickSlot
  */
-const SpotFigures = ({ spot, date, window, onPickSlot }) => {
+const SpotFigures = ({ spot, date, window, slotMs, onPickSlot }) => {
   const dispatch = useDispatch();
   const hasPro = useSelector(selectHasPro);
   const today = useSelector(selectToday);
@@ -34,6 +36,12 @@ const SpotFigures = ({ spot, date, window, onPickSlot }) => {
     onPickSlot(currentSlotMs);
   };
 
+  const secondFigure = () => {
+    if (!hasPro) return { label: 'On the chart', ...scoreIn(forecast?.window) };
+    if (slotMs === currentSlotMs) return tideFigures(spot.nearest_station_id, nowMs).nextTurn;
+    return { label: 'Score now', ...scoreIn(forecast?.viewAt(nowMs)), onPress: showNow };
+  };
+
   return (
     <KeyFigures
       figures={[
@@ -44,9 +52,7 @@ const SpotFigures = ({ spot, date, window, onPickSlot }) => {
             window && date === today ? describeWait(window, nowMs) : formatDate(date, 'short'),
           onPress: hasPro && window ? () => onPickSlot(window.startMs) : undefined,
         },
-        hasPro
-          ? { label: 'Score now', ...scoreIn(forecast?.viewAt(nowMs)), onPress: showNow }
-          : { label: 'On the chart', ...scoreIn(forecast?.window) },
+        secondFigure(),
       ]}
     />
   );

@@ -1,15 +1,16 @@
 import { tideTable } from '@grassline/chart/stations.js';
-import { markersBetween, nextMarker, tideAt } from '@grassline/rules/tides';
+import { markersBetween } from '@grassline/rules/tides';
 import { dateOf, DAY_MS, dayBounds, formatRelativeDate } from '@grassline/rules/time';
-import { formatFeet, TIDE_PHASE_NAMES } from '@grassline/rules/wording';
+import { formatFeet } from '@grassline/rules/wording';
 import { useSelector } from 'react-redux';
 import KeyFigures from '../../components/places/KeyFigures.jsx';
 import PlacePage from '../../components/places/PlacePage.jsx';
 import { joinFacts } from '../../components/places/spotWords.js';
 import SkyCard from '../../components/sky/SkyCard.jsx';
 import TideCurve from '../../components/tides/TideCurve.jsx';
+import { tideFigures } from '../../components/tides/tideFigures.js';
 import { TURN_NAMES } from '../../components/tides/tideWords.js';
-import { describeDuration, describeTime } from '../../components/today/timeWords.js';
+import { describeTime } from '../../components/today/timeWords.js';
 import Card from '../../components/ui/Card.jsx';
 import ListRow from '../../components/ui/ListRow.jsx';
 import Type from '../../components/ui/Type.jsx';
@@ -21,20 +22,6 @@ import UnknownPlace from './unknown-place.jsx';
 
 const SPAN_MS = 2 * DAY_MS;
 const TURN_ICONS = { high: 'arrow-up-circle', low: 'arrow-down-circle-outline' };
-
-const figuresAt = (stationId, nowMs) => {
-  const curve = tideTable.curve(stationId, nowMs, nowMs + DAY_MS);
-  const { heightFt, phase } = tideAt(curve, nowMs);
-  const next = nextMarker(curve, nowMs);
-  return [
-    { label: 'Predicted now', value: formatFeet(heightFt), detail: TIDE_PHASE_NAMES[phase] },
-    {
-      label: 'Next change',
-      value: describeTime(next.atMs),
-      detail: `${TURN_NAMES[next.kind]} in ${describeDuration(next.atMs - nowMs)}`,
-    },
-  ];
-};
 
 const TideStation = ({ route, navigation }) => {
   const nowMs = useSelector(selectNowMs);
@@ -57,7 +44,7 @@ const TideStation = ({ route, navigation }) => {
       facts={joinFacts([station.context, `NOAA tide station ${station.id}`])}
       onBack={navigation.goBack}
     >
-      <KeyFigures figures={figuresAt(station.id, nowMs)} />
+      <KeyFigures figures={Object.values(tideFigures(station.id, nowMs))} />
       <Card title="48 hours" aside={hasPro && <DayPicker />}>
         <TideCurve
           isInteractive

@@ -17,7 +17,8 @@ import SpotLayer from './SpotLayer.jsx';
 import { useChartColors } from './useChartColors.js';
 import { usePlainChart } from './usePlainChart.js';
 
-const NEIGHBOUR_OPACITY = 0.4;
+// A faded yellow over blue water is the colour of land, so a spot's neighbours go uncoloured.
+const FADED = { view: null, opacity: 0.3 };
 const POINT_RADIUS_PT = 7;
 
 /** The one region that has to be loaded, unless the spot is in none that already is. */
@@ -75,7 +76,7 @@ const MiniChart = ({ spotId, position, view = null, heightPt }) => {
       {plan && (
         <View aria-hidden style={StyleSheet.absoluteFill}>
           <ChartDrawing plan={plan}>
-            <SpotLayer view={view} opacity={NEIGHBOUR_OPACITY}>
+            <SpotLayer {...(view && !feature ? { view } : FADED)}>
               {feature && <Subject plan={plan} feature={feature} view={view} />}
             </SpotLayer>
             {position && <PositionPin position={position} />}

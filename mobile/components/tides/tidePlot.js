@@ -37,15 +37,17 @@ const nightsBetween = (station, startMs, endMs) => {
     .filter((span) => span.isNight && span.startMs < span.endMs);
 };
 
-/** Round hours, as many as fit. Midnight is named by the day that it begins; noon has the zone. */
+/** Round hours, as many as fit. Noon has the zone, and over several days midnight names each one. */
 const ticksBetween = (startMs, endMs, widthPt) => {
   const hourPt = (widthPt * HOUR_MS) / (endMs - startMs);
   const everyHours = [3, 6, 12].find((hours) => hours * hourPt >= LABEL_WIDTH_PT) ?? 24;
+  const namesDays = dateOf(startMs) !== dateOf(endMs - 1);
+  const midnightName = (atMs) => (namesDays ? formatDate(dateOf(atMs), 'shortWeekday') : '12 AM');
   const ticks = [];
   for (let atMs = slotStartOf(startMs + HOUR_MS - 1); atMs < endMs; atMs += HOUR_MS) {
     const { hour } = coastTime(atMs);
     if (hour % everyHours !== 0) continue;
-    const text = hour === 0 ? formatDate(dateOf(atMs), 'shortWeekday') : formatHour(atMs);
+    const text = hour === 0 ? midnightName(atMs) : formatHour(atMs);
     ticks.push({ atMs, text: hour === 12 ? withZone(text, atMs) : text });
   }
   return ticks;
@@ -100,7 +102,7 @@ export const plotTide = ({ station, curve, startMs, endMs, widthPt, heightPt }) 
     ticks: ticksBetween(startMs, endMs, widthPt).map(({ atMs, text }) => ({
       atMs,
       text,
-      x: clamp(xOf(atMs), LABEL_WIDTH_PT / 4, widthPt - LABEL_WIDTH_PT / 4),
+      x: clamp(xOf(atMs), LABEL_WIDTH_PT / 3, widthPt - LABEL_WIDTH_PT / 3),
     })),
     bandOf,
     pointAt,

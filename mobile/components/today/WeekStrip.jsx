@@ -2,6 +2,7 @@ import { formatDate, formatRelativeDate } from '@grassline/rules/time';
 import { View } from 'react-native';
 import { RADIUS, SHADOWS, SPACE } from '../../config/theme.js';
 import { themedStyles } from '../../hooks/useTheme.js';
+import { useWeekMargin } from '../../hooks/useWeekMargin.js';
 import ScoreBadge from '../ui/ScoreBadge.jsx';
 import Tappable from '../ui/Tappable.jsx';
 import Type from '../ui/Type.jsx';
@@ -25,7 +26,7 @@ const spokenDay = ({ date, window, isBest }, today) =>
 const WeekStrip = ({ days, today, chosenDate, onChoose }) => {
   const styles = useStyles();
   return (
-    <View role="radiogroup" aria-label="The week ahead" style={styles.week}>
+    <View role="radiogroup" aria-label="The week ahead" style={[styles.week, useWeekMargin()]}>
       {days.map((day) => (
         <Tappable
           key={day.date}

@@ -3,6 +3,7 @@ import { range } from 'es-toolkit/math/range';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../config/theme.js';
+import { useWeekMargin } from '../../hooks/useWeekMargin.js';
 import Chip from './Chip.jsx';
 import IconButton from './IconButton.jsx';
 import KeyGrid from './KeyGrid.jsx';
@@ -14,7 +15,7 @@ const FIRST_YEAR = 1950;
 const monthHolding = (date) => coastTime(parseCoastTime(date)).startOf('month');
 
 const Days = ({ month, from, to, lastDate, onPick }) => (
-  <>
+  <View style={[styles.calendar, useWeekMargin()]}>
     <View aria-hidden style={styles.row}>
       {WEEKDAYS.map((name) => (
         <Type key={name} variant="tag" tone="muted" isCentered style={styles.weekday}>
@@ -38,7 +39,7 @@ const Days = ({ month, from, to, lastDate, onPick }) => (
       })}
       onPress={onPick}
     />
-  </>
+  </View>
 );
 
 const Months = ({ month, lastMonth, onYear, onMonth }) => (
@@ -89,6 +90,7 @@ const Calendar = ({ from, to = from, lastDate, onPick }) => {
     <View style={styles.calendar}>
       <View style={styles.row}>
         <IconButton
+          isRepeatable
           icon="chevron-back"
           label="Previous month"
           onPress={() => setMonth(month.minus({ months: 1 }))}
@@ -100,6 +102,7 @@ const Calendar = ({ from, to = from, lastDate, onPick }) => {
           onPress={() => setIsChoosingMonth(!isChoosingMonth)}
         />
         <IconButton
+          isRepeatable
           icon="chevron-forward"
           label="Next month"
           tone={isLast ? 'rule' : 'ink'}

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { RADIUS, SHADOWS, SPACE } from '../../config/theme.js';
+import { floatingOn, RADIUS, SPACE } from '../../config/theme.js';
 import { themedStyles } from '../../hooks/useTheme.js';
 import Icon from './Icon.jsx';
 import Tappable from './Tappable.jsx';
@@ -66,7 +66,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.chip,
   },
   label: { flexShrink: 1 },
-  floating: { backgroundColor: colors.surface, ...SHADOWS.floating },
+  floating: floatingOn(colors),
   selected: { backgroundColor: colors.blue },
 }));
 

@@ -1,4 +1,4 @@
-import { SHADOWS, TARGET_PT } from '../../config/theme.js';
+import { floatingOn, TARGET_PT } from '../../config/theme.js';
 import { themedStyles } from '../../hooks/useTheme.js';
 import Icon from './Icon.jsx';
 import Tappable from './Tappable.jsx';
@@ -29,7 +29,7 @@ const useStyles = themedStyles((colors) => ({
     justifyContent: 'center',
     borderRadius: TARGET_PT / 2,
   },
-  floating: { backgroundColor: colors.surface, ...SHADOWS.floating },
+  floating: floatingOn(colors),
 }));
 
 export default IconButton;

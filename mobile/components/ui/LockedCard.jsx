@@ -1,20 +1,15 @@
-import { StyleSheet, View } from 'react-native';
 import Card from './Card.jsx';
 import Tag from './Tag.jsx';
 import TapButton from './TapButton.jsx';
 import Type from './Type.jsx';
 
 /**
- * Stands where a Pro panel would be. Its children are a faded picture of what is behind the lock.
+ * Stands where a Pro panel would be. Its children are a taste of what is behind the lock.
  * @param {{ title: string, text: string, onUnlock: () => void }} props
  */
 const LockedCard = ({ title, text, onUnlock, children }) => (
   <Card title={title} aside={<Tag label="Pro" icon="lock-closed" tone="link" />}>
-    {children && (
-      <View aria-hidden style={styles.preview}>
-        {children}
-      </View>
-    )}
+    {children}
     <Type tone="muted">{text}</Type>
     <TapButton
       variant="tinted"
@@ -25,9 +20,5 @@ const LockedCard = ({ title, text, onUnlock, children }) => (
     />
   </Card>
 );
-
-const styles = StyleSheet.create({
-  preview: { opacity: 0.45, pointerEvents: 'none' },
-});
 
 export default LockedCard;

@@ -3,7 +3,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE } from '../../config/theme.js';
 import { themedStyles } from '../../hooks/useTheme.js';
 import IconButton from './IconButton.jsx';
-import Type from './Type.jsx';
+import Type, { TextScaleContext } from './Type.jsx';
+
+const LARGEST_TEXT_SCALE = 1.2;
 
 /**
  * @param {object} props
@@ -15,21 +17,28 @@ const TitleBar = ({ title, onBack, actions }) => {
   const styles = useStyles();
   return (
     <View style={[styles.bar, { paddingTop: useSafeAreaInsets().top }]}>
-      <View style={styles.row}>
-        {onBack && (
-          <IconButton icon="arrow-back" label="Back" onPress={() => onBack()} style={styles.back} />
-        )}
-        <View style={styles.title}>
-          {typeof title === 'string' ? (
-            <Type variant="title" isHeading numberOfLines={2}>
-              {title}
-            </Type>
-          ) : (
-            title
+      <TextScaleContext value={LARGEST_TEXT_SCALE}>
+        <View style={styles.row}>
+          {onBack && (
+            <IconButton
+              icon="arrow-back"
+              label="Back"
+              onPress={() => onBack()}
+              style={styles.back}
+            />
           )}
+          <View style={styles.title}>
+            {typeof title === 'string' ? (
+              <Type variant="title" isHeading numberOfLines={2}>
+                {title}
+              </Type>
+            ) : (
+              title
+            )}
+          </View>
+          {actions}
         </View>
-        {actions}
-      </View>
+      </TextScaleContext>
     </View>
   );
 };

@@ -86,6 +86,8 @@ const createSheet = ({ camera, size, box }, figures) => {
   const marks = [];
   const labels = [];
   const isFree = (area) => !touchesAny(labels, area) && !touchesAny(marks, area);
+  // Half a name can read as another place: the Gulf would be "Mexico".
+  const isCutOff = ([left, , right]) => [0, size.width].some((x) => left < x && x < right);
   const markRoomPt = MARK_RADIUS_PT * (camera.mPerPt > PACKED_MARKS_REACH_M_PER_PT ? 3 : 1);
 
   const addMark = ({ kind, place }) => {
@@ -110,7 +112,8 @@ const createSheet = ({ camera, size, box }, figures) => {
     const ways = waysToWrite(name, kind, toScreen(camera, size, anchor)).filter((way) =>
       isFree(way.box),
     );
-    if (ways.length > 0) labels.push(leastInTheWay(ways, spotPoints));
+    const way = ways.length > 0 && leastInTheWay(ways, spotPoints);
+    if (way && !isCutOff(way.box)) labels.push(way);
   };
 
   return { marks, labels, addMark, addLabel };
