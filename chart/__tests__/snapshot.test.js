@@ -137,6 +137,7 @@ describe('tides, species and shelter', () => {
   test.each([
     ['Indian Rocks Beach, south end', '8726601', 'Indian Rocks Causeway Bridge', '8726625'],
     ['Manasota Beach', '8725858', 'Manasota Beach Bridge', '8725809'],
+    ['Englewood Beach', '8725858', 'Tom Adams Bridge', '8725747'],
     ['Naples Beach', '8725110', 'Naples Bay', '8725114'],
     ['Keewaydin Island, middle beach', '8725110', 'Rookery Channel', '8725019'],
   ])(

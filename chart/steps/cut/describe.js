@@ -4,7 +4,7 @@ import { regionAt } from '@grassline/rules/regions';
 import { Refusal } from '../gazetteer/refusal.js';
 import { byId } from '../gazetteer/tables.js';
 import { createRoutes } from '../water/routes.js';
-import { toPosition } from '../water/shapes.js';
+import { toPoint, toPosition } from '../water/shapes.js';
 import { cautionFor } from './closedWaters.js';
 import { facesGulf, fetchAround } from './exposure.js';
 import { speciesOf } from './species.js';
@@ -12,6 +12,7 @@ import { speciesOf } from './species.js';
 const FARTHEST_ROUTE_M = 40 * METERS_PER_MILE;
 const FARTHEST_SECOND_RAMP_M = 10 * METERS_PER_MILE;
 const FARTHEST_PADDLE_M = 4 * METERS_PER_MILE;
+const GULF_GAUGE_M = METERS_PER_MILE;
 
 const WALKABLE_TYPES = ['bridge', 'pier', 'jetty', 'shoreline'];
 const BARRED_STATES = ['destroyed', 'closed', 'private', 'military'];
@@ -28,8 +29,8 @@ const UNMEASURED = {
   beside: [],
 };
 
-/** The nearest tide station, two ramps and a paddle launch, all by water. */
-const nearestByWater = (placesFrom, anchor) => {
+/** The nearest suitable tide station, two ramps and a paddle launch, all by water. */
+const nearestByWater = (placesFrom, anchor, suitsStation) => {
   const found = { station: [], ramp: [], paddle: [] };
   const wants = {
     station: () => found.station.length === 0,
@@ -37,6 +38,7 @@ const nearestByWater = (placesFrom, anchor) => {
     paddle: (distanceM) => found.paddle.length === 0 && distanceM <= FARTHEST_PADDLE_M,
   };
   for (const { place, distanceM } of placesFrom(anchor, FARTHEST_ROUTE_M)) {
+    if (place.kind === 'station' && !suitsStation(place)) continue;
     if (wants[place.kind](distanceM)) found[place.kind].push({ id: place.id, distanceM });
     if (!Object.values(wants).some((isWanted) => isWanted(distanceM))) break;
   }
@@ -76,6 +78,15 @@ export const createDescriber = (sea, gazetteer) => {
     destinations.map((place) => ({ ...place, outlet: outlets.get(place.id) })),
   );
 
+  const isOnGulf = (station) => {
+    const from = toPoint(outlets.get(station.id) ?? station);
+    for (const { place } of placesFrom(from, GULF_GAUGE_M, (point) => facesGulf(sea, point))) {
+      if (!place) return true;
+    }
+    return false;
+  };
+  const gulfStations = byId(stations.filter(isOnGulf));
+
   const statusOf = (place) => {
     const { state = 'open', note, reported } = statuses.get(place.id) ?? {};
     return state === 'open' ? null : { state, note, reported };
@@ -92,7 +103,13 @@ export const createDescriber = (sea, gazetteer) => {
   return (place, anchor) => {
     const { id, name, inside, beside, ...cover } = covers.get(place.id) ?? UNMEASURED;
     const water = place.water ?? (facesGulf(sea, anchor, place.type) ? 'gulf' : 'bay');
-    const { stationId, launches } = nearestByWater(placesFrom, anchor);
+    // The gauge nearest a beach may be far inside a bay, where the tide is over two hours later.
+    const isOutside = water === 'gulf' && place.type !== 'pass';
+    const { stationId, launches } = nearestByWater(
+      placesFrom,
+      anchor,
+      (station) => !isOutside || gulfStations.has(station.id),
+    );
     const fetchM = fetchAround(sea, anchor);
     const status = statusOf(place);
     const shore = shoreOf(place, status);

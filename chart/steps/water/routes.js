@@ -60,8 +60,9 @@ const joinedToGulf = (nodes) => {
  * Distances by water to `places`, each with `lat` and `lon`. One with an `outlet` joins the water
  * there, and not at the water nearest to it.
  *
- * @returns {(from: object, limitM: number) => Iterable<{ place: object, distanceM: number }>}
- *   the places that a point reaches, nearest first
+ * @returns {(from: object, limitM: number, wantsWater?: (point: object) => boolean) =>
+ *   Iterable<{ place?: object, distanceM: number }>} the places that a point reaches, and any water
+ *   that is wanted, nearest first
  */
 export const createRoutes = (sea, places) => {
   const { nodeOf, nodes } = buildGraph(sea);
@@ -76,7 +77,7 @@ export const createRoutes = (sea, places) => {
   }
   const bestM = new Float64Array(nodes.length);
 
-  return function* placesFrom(from, limitM) {
+  return function* placesFrom(from, limitM, wantsWater) {
     const start = nodeNear(from, SPOT_SNAP_M);
     if (start === undefined) return;
     const queue = new FlatQueue();
@@ -93,7 +94,7 @@ export const createRoutes = (sea, places) => {
       const id = queue.pop();
       if (distanceM > bestM[id]) continue;
       const { point, links, place } = nodes[id];
-      if (place) yield { place, distanceM };
+      if (place ?? wantsWater?.(point)) yield { place, distanceM };
       for (const other of links) offer(other, distanceM + gapM(point, nodes[other].point));
     }
   };
