@@ -93,7 +93,13 @@ test('a photo outlives the picker’s cache and a move of the documents folder',
     { id: fish.id, photo_key: expect.any(String) },
   ]);
 
+  fileSystem.Paths.cache = onDisk('cache').href;
+  const original = new fileSystem.File(fileSystem.Paths.cache, 'ImagePicker', 'original.jpg');
+  original.create();
+  original.write(picked);
+
   await updated.dispatch(eraseLocalLog(member.user.id));
+  expect(original.exists).toBe(false);
   expect([updated.catches(), await filesOn(updated)]).toEqual([[], []]);
   expect([...updated.device.entries.keys()].filter((key) => key.startsWith('v1/log'))).toEqual([]);
 });

@@ -16,5 +16,6 @@ export const createMemoryPhotos = () => {
     formPart: ifKept((bytes) => new Blob([bytes], { type: 'image/jpeg' })),
     list: async (userId) => [...folderOf(userId).keys()],
     remove: async (userId, files) => files.forEach((file) => folderOf(userId).delete(file)),
+    removeTemporary: async () => {},
   };
 };

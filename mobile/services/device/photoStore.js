@@ -12,9 +12,13 @@ import { Platform } from 'react-native';
  * @property {(userId, file) => object} formPart - for a FormData
  * @property {(userId) => string[]} list
  * @property {(userId, files) => void} remove
+ * @property {() => void} removeTemporary - what picking photos left behind, whoever picked them
  */
 
 const JPEG = 'image/jpeg';
+
+// Picked originals, which still carry their position, wait here until the system needs the space.
+const TEMPORARY_FOLDERS = ['ImagePicker', 'ImageManipulator'];
 
 // An iOS update moves the documents folder, so its path is looked up each time and never stored.
 const folderOf = (userId) => new Directory(Paths.document, 'photos', userId);
@@ -41,6 +45,12 @@ const inDocuments = () => ({
   },
   remove: (userId, files) =>
     Promise.all(files.map((name) => fromFile((file) => file.delete())(userId, name))),
+  removeTemporary: async () => {
+    for (const name of TEMPORARY_FOLDERS) {
+      const folder = new Directory(Paths.cache, name);
+      if (folder.exists) folder.delete();
+    }
+  },
 });
 
 const inIndexedDb = () => {
@@ -70,6 +80,7 @@ const inIndexedDb = () => {
         files.map((file) => [userId, file]),
         table,
       ),
+    removeTemporary: async () => {},
   };
 };
 

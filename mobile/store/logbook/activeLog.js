@@ -34,6 +34,7 @@ export const eraseLocalLog = (userId) => async (dispatch, _, services) => {
   }
   await storedLogOf(storage, userId).erase();
   await photos.remove(userId, await photos.list(userId));
+  await photos.removeTemporary();
 };
 
 // Nothing is awaited, so no screen is ever drawn with one user signed in and another's log.
