@@ -1,10 +1,20 @@
-import { DateTime } from 'luxon';
-import { HOUR_MS } from './durations.js';
+import { DateTime, IANAZone } from 'luxon';
+import QuickLRU from 'quick-lru';
+import { HOUR_MS, slotStartOf } from './durations.js';
+
+/** Luxon asks `Intl` for every offset, which on a phone is a call into the system. */
+class RememberingZone extends IANAZone {
+  #offsets = new QuickLRU({ maxSize: 2000 });
+
+  offset(atMs) {
+    const slotMs = slotStartOf(atMs);
+    if (!this.#offsets.has(slotMs)) this.#offsets.set(slotMs, super.offset(slotMs));
+    return this.#offsets.get(slotMs);
+  }
+}
 
 /** Every day, month and shown time belongs to this zone, wherever the phone or server is. */
-const COAST_ZONE = 'America/New_York';
-
-const ON_THE_COAST = { zone: COAST_ZONE, locale: 'en-US' };
+const ON_THE_COAST = { zone: new RememberingZone('America/New_York'), locale: 'en-US' };
 
 /** An instant as a Luxon DateTime on the coast's clock. */
 export const coastTime = (atMs) => DateTime.fromMillis(atMs, ON_THE_COAST);
