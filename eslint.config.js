@@ -5,19 +5,19 @@ import globals from 'globals';
 
 const WORKSPACES = ['rules', 'chart', 'backend', 'mobile', 'dev', 'e2e', 'bench'];
 
+const WHOLE_TOOLKIT = {
+  regex: '^es-toolkit$',
+  message: 'Metro bundles all that is imported. Import one function, by its path.',
+};
+
 /** Holds a workspace's shipped code to the other workspaces that it may import. */
 const mayImport = (workspace, allowed, alsoBarred = []) => {
   const barred = WORKSPACES.filter((name) => name !== workspace && !allowed.includes(name));
-  const byPath = barred.filter((name) => name !== 'chart').map((name) => `**/${name}/**`);
+  const group = barred.flatMap((name) => [`@grassline/${name}`, `**/${name}/**`]);
   return {
     files: [`${workspace}/**/*.{js,jsx}`],
     ignores: ['**/__tests__/**'],
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        { patterns: [...barred.map((name) => `@grassline/${name}`), ...byPath, ...alsoBarred] },
-      ],
-    },
+    rules: { 'no-restricted-imports': ['error', { patterns: [{ group }, ...alsoBarred] }] },
   };
 };
 
@@ -49,10 +49,10 @@ export default defineConfig([
     settings: { 'import/ignore': ['node_modules'] },
   },
   { files: ['**/__tests__/**'], languageOptions: { globals: globals.jest } },
-  mayImport('rules', [], ['node:*', 'react', 'react-native']),
+  mayImport('rules', [], [{ group: ['node:*', 'react', 'react-native'] }, WHOLE_TOOLKIT]),
   mayImport('chart', ['rules']),
   mayImport('backend', ['rules', 'chart']),
-  mayImport('mobile', ['rules', 'chart']),
+  mayImport('mobile', ['rules', 'chart'], [WHOLE_TOOLKIT]),
   mayImport('dev', ['rules', 'chart', 'backend', 'mobile']),
   mayImport('e2e', ['dev']),
   {
