@@ -39,7 +39,9 @@ test('onboarding paints first, survives being closed half-way, and never returns
   await page.reload();
   await expect(page.getByRole('radio', { name: /^Naples/, checked: true })).toBeInViewport();
   await expect(page.getByRole('radio', { name: 'Shore' })).toBeChecked();
-  await button(page, 'Browse as guest').click();
+  await button(page, 'Create account').click();
+  await expect(page).toHaveURL('/join');
+  await page.goBack();
   await expect(chartTab(page)).toBeVisible();
 
   await page.goto('/');

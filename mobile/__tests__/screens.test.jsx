@@ -28,7 +28,10 @@ const both = (...phrases) => ({ guest: phrases, pro: phrases });
 
 /** What each route has to show. A route that is missing here fails. */
 const CONTENT = {
-  Today: { guest: ['Across all of Tampa Bay', 'The full morning report'], pro: TODAY_FOR_PRO },
+  Today: {
+    guest: ['Across all of Tampa Bay · Sample', 'The full morning report'],
+    pro: TODAY_FOR_PRO,
+  },
   Chart: {
     guest: [/^Chart of Tampa Bay with \d{3}/, /^Last updated/, 'Unlock every hour with Pro'],
     pro: [/^Chart of Tampa Bay with \d{3}/, /^Last updated/, 'Hour'],

@@ -67,7 +67,8 @@ const Navigation = ({ wantsAccount }) => {
       linking={LINKING}
       theme={THEMES[use(SchemeContext)]}
       documentTitle={PAGE_TITLE}
-      onReady={() => wantsAccount && navigation.navigate('CreateAccount')}
+      // A tick later, a browser has the Chart in its history, for its Back button to return to.
+      onReady={() => wantsAccount && setTimeout(() => navigation.navigate('CreateAccount'))}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={guardScreen}>
         <Stack.Screen name="Tabs" component={TabsUnderScreen} />

@@ -16,6 +16,10 @@ import UnknownPlace from './unknown-place.jsx';
 
 const NOT_RECORDED = 'Not recorded';
 const YES_OR_NO = { true: 'Yes', false: 'No' };
+const LONGEST_VALUE = 17;
+
+/** Some hours are a whole sentence, which reads better under its title than squeezed beside it. */
+const placed = (text) => (text.length > LONGEST_VALUE ? { detail: text } : { value: text });
 
 const factsOf = (launch) =>
   [
@@ -34,7 +38,7 @@ const KnownLaunch = ({ launch, onBack }) => {
   const kind = LAUNCH_KINDS[launch.kind];
   return (
     <PlacePage
-      chart={{ position: launch, view }}
+      chart={{ position: launch }}
       name={launch.name}
       icon={kind.icon}
       facts={joinFacts([kind.name, launch.operator])}
@@ -42,8 +46,8 @@ const KnownLaunch = ({ launch, onBack }) => {
     >
       <AdvisoryBanners region={launch.region} isCompact />
       <Card>
-        {factsOf(launch).map((fact) => (
-          <ListRow key={fact.title} accessible {...fact} />
+        {factsOf(launch).map(({ value, ...fact }) => (
+          <ListRow key={fact.title} accessible {...fact} {...placed(value)} />
         ))}
         <Type variant="caption" tone="muted">
           {describeSource(launch)}

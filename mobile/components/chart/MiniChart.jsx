@@ -17,8 +17,8 @@ import SpotLayer from './SpotLayer.jsx';
 import { useChartColors } from './useChartColors.js';
 import { usePlainChart } from './usePlainChart.js';
 
-// A faded yellow over blue water is the colour of land, so a spot's neighbours go uncoloured.
-const FADED = { view: null, opacity: 0.3 };
+// A faded yellow over blue water is the colour of land, so the spots around go uncoloured.
+const NEIGHBOUR_OPACITY = 0.3;
 const POINT_RADIUS_PT = 7;
 
 /** The one region that has to be loaded, unless the spot is in none that already is. */
@@ -49,7 +49,7 @@ const Subject = ({ plan, feature, view }) => {
  * @param {object} props
  * @param {string} [props.spotId]
  * @param {{ lat: number, lon: number }} [props.position]
- * @param {import('@grassline/rules/forecast').ForecastView | null} [props.view] - colours the spots
+ * @param {import('@grassline/rules/forecast').ForecastView | null} [props.view] - colours the spot
  * @param {number} props.heightPt
  */
 const MiniChart = ({ spotId, position, view = null, heightPt }) => {
@@ -76,7 +76,7 @@ const MiniChart = ({ spotId, position, view = null, heightPt }) => {
       {plan && (
         <View aria-hidden style={StyleSheet.absoluteFill}>
           <ChartDrawing plan={plan}>
-            <SpotLayer {...(view && !feature ? { view } : FADED)}>
+            <SpotLayer view={null} opacity={NEIGHBOUR_OPACITY}>
               {feature && <Subject plan={plan} feature={feature} view={view} />}
             </SpotLayer>
             {position && <PositionPin position={position} />}

@@ -60,7 +60,7 @@ const BadgeBanner = ({ badges: [first, ...others], onOpen, onClose }) => {
             </Type>
             <Type variant="detail" tone="onBlue" numberOfLines={3}>
               {others.length > 0
-                ? `And ${others.map(({ title }) => title).join(', ')}`
+                ? `And ${others.length > 1 ? `${others.length} more` : others[0].title}`
                 : first.rule}
             </Type>
           </View>

@@ -8,7 +8,7 @@ import {
   StyleSheet,
 } from 'react-native';
 import { themedStyles } from '../../hooks/useTheme.js';
-import TapShield from './TapShield.jsx';
+import TapShield, { shieldPlaceOf } from './TapShield.jsx';
 
 const IOS_FADE_OUT_MS = 400;
 
@@ -48,6 +48,11 @@ const OpenOverlay = ({ label, onClose, style, children }) => {
     if (!isInFront) onClose();
   }, [isInFront, onClose]);
 
+  const closeByTap = (press) => {
+    shieldPlaceOf(press);
+    onClose();
+  };
+
   if (!useTurn()) return null;
   return (
     <Modal
@@ -63,7 +68,7 @@ const OpenOverlay = ({ label, onClose, style, children }) => {
         onAccessibilityEscape={onClose}
         style={[styles.scrim, style]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable aria-hidden tabIndex={-1} onPress={closeByTap} style={StyleSheet.absoluteFill} />
         {children}
       </KeyboardAvoidingView>
       <TapShield />

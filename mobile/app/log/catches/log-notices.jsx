@@ -35,7 +35,7 @@ const LogNotices = () => {
         <Notice
           kind="success"
           icon="compass-outline"
-          lead="On a trip since"
+          lead="Trip under way:"
           text={describeWhen(trip.started_at, today)}
           onPress={() => navigation.navigate('TripDetail', { tripId: trip.id })}
         />
