@@ -1,6 +1,7 @@
 import { createContext } from 'react';
 import CoastLayer from './CoastLayer.jsx';
 import DetailLayer from './DetailLayer.jsx';
+import Pane from './Pane.jsx';
 
 /** The plan being drawn, for the layers that are handed in as children. */
 export const PlanContext = createContext(null);
@@ -13,9 +14,13 @@ export const PlanContext = createContext(null);
  */
 const ChartDrawing = ({ plan, children }) => (
   <PlanContext value={plan}>
-    <CoastLayer plan={plan} />
+    <Pane plan={plan} units="metres">
+      <CoastLayer plan={plan} />
+    </Pane>
     {children}
-    <DetailLayer plan={plan} />
+    <Pane plan={plan} units="points" testID="detail-layer">
+      <DetailLayer plan={plan} />
+    </Pane>
   </PlanContext>
 );
 

@@ -1,7 +1,6 @@
 import { CHARTED_BOX } from '@grassline/chart/drawing.js';
 import { memo } from 'react';
 import { G, Path } from 'react-native-svg';
-import Pane from './Pane.jsx';
 import { loosenBox } from './plan/boxes.js';
 import { useChartColors } from './useChartColors.js';
 
@@ -27,7 +26,7 @@ const CoastLayer = ({ plan }) => {
   const colors = useChartColors();
   const edgeM = EDGE_PT[plan.isClose ? 'close' : 'far'] * plan.camera.mPerPt;
   return (
-    <Pane plan={plan} units="metres">
+    <>
       <Tiles tiles={plan.outerFringe} fill={colors.outerFringe} />
       <Tiles tiles={plan.innerFringe} fill={colors.innerFringe} />
       {/* Land is filled after all of it is stroked, which hides the cuts between its tiles. */}
@@ -40,7 +39,7 @@ const CoastLayer = ({ plan }) => {
       />
       <Tiles tiles={plan.land} fill={colors.land} />
       <Path d={OFF_CHART} fill={colors.offChart} fillRule="evenodd" />
-    </Pane>
+    </>
   );
 };
 

@@ -2,10 +2,9 @@ import { memo } from 'react';
 import { G, Path } from 'react-native-svg';
 import { MARK_SYMBOLS } from '../../config/chartColors.js';
 import MarkSymbols from './MarkSymbols.jsx';
-import Pane from './Pane.jsx';
 import PatternFill from './PatternFill.jsx';
 import PlaceName from './PlaceName.jsx';
-import { toScreen } from './plan/camera.js';
+import { metresToPoints } from './plan/camera.js';
 import { useChartColors } from './useChartColors.js';
 
 const PATTERNED = ['patchyGrass', 'continuousGrass', 'closedWater'];
@@ -14,8 +13,7 @@ const PATTERNED = ['patchyGrass', 'continuousGrass', 'closedWater'];
 const DetailLayer = ({ plan }) => {
   const colors = useChartColors();
   const { camera, size, marginPt } = plan;
-  const origin = toScreen(camera, size, { x: 0, y: 0 });
-  const fromMetres = `translate(${origin.x} ${origin.y}) scale(${1 / camera.mPerPt})`;
+  const fromMetres = metresToPoints(camera, size);
   const area = {
     x: -marginPt,
     y: -marginPt,
@@ -24,7 +22,7 @@ const DetailLayer = ({ plan }) => {
   };
 
   return (
-    <Pane plan={plan} units="points" testID="detail-layer">
+    <>
       {PATTERNED.map((name) => (
         <PatternFill key={name} pattern={name} d={plan[name]} transform={fromMetres} area={area} />
       ))}
@@ -49,7 +47,7 @@ const DetailLayer = ({ plan }) => {
       {plan.labels.map((label) => (
         <PlaceName key={label.name} label={label} />
       ))}
-    </Pane>
+    </>
   );
 };
 

@@ -43,6 +43,12 @@ export const fromScreen = (camera, size, { x, y }) => ({
   y: camera.y + (y - size.height / 2) * camera.mPerPt,
 });
 
+/** `toScreen` as an SVG transform. */
+export const metresToPoints = (camera, size) => {
+  const origin = toScreen(camera, size, { x: 0, y: 0 });
+  return `translate(${origin.x} ${origin.y}) scale(${1 / camera.mPerPt})`;
+};
+
 /** The part of the plane on screen, with a margin. */
 export const boxInView = (camera, size, marginPt) =>
   boxAround(
