@@ -1,0 +1,1 @@
+module.exports = require('@grassline/mobile/metro.config.cjs');
