@@ -1,4 +1,5 @@
 import CheapRuler from 'cheap-ruler';
+import { minBy } from 'es-toolkit/array/minBy';
 import { REGIONS } from '../regions/index.js';
 
 export const METERS_PER_MILE = 1609.344;
@@ -11,10 +12,7 @@ export const distanceM = (from, to) =>
   rulerAt((from.lat + to.lat) / 2).distance([from.lon, from.lat], [to.lon, to.lat]);
 
 /** The one of `places`, each with `lat` and `lon`, that is closest in a straight line. */
-export const nearestTo = (position, places) =>
-  places.reduce((best, place) =>
-    distanceM(position, place) < distanceM(position, best) ? place : best,
-  );
+export const nearestTo = (position, places) => minBy(places, (place) => distanceM(position, place));
 
 /** Whether a position is within the region's bounding area plus 20 miles. */
 export const isNearRegion = ({ lat, lon }, region) => {

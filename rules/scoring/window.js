@@ -1,6 +1,8 @@
 export const WINDOW_HOURS = 2;
 
 export const median = (values) => {
+  // Each spot's own day comes this way, for every hour.
+  if (values.length === 1) return values[0];
   const sorted = Float64Array.from(values).sort();
   const middle = (sorted.length - 1) / 2;
   return (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2;
