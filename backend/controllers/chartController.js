@@ -1,3 +1,4 @@
+import { HABITAT_KINDS } from '@grassline/rules/spots';
 import { dateOf } from '@grassline/rules/time';
 import { z } from 'zod';
 import { parseInput } from '../utils/input.js';
@@ -7,7 +8,7 @@ import { dateField, oneOf, regionField } from './forecastInput.js';
 const CACHED_REPLY_BYTES = 16 * 2 ** 20;
 
 const spotsInput = z.object({ region: regionField });
-const habitatInput = z.object({ kind: oneOf(['seagrass', 'oyster', 'artificial_reef']) });
+const habitatInput = z.object({ kind: oneOf(HABITAT_KINDS) });
 const tidesInput = z.object({ date: dateField });
 
 export const chartController = ({ services: { chart }, clock }) => {

@@ -4,12 +4,12 @@ import { createServer } from 'node:http';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { rulerAt } from '@grassline/rules/geometry';
+import { HABITAT_KINDS } from '@grassline/rules/spots';
 import { sum } from 'd3-array';
 import { atlas } from '../atlas.js';
 import { importHabitat } from '../steps/habitat/importHabitat.js';
 import { readHabitatLayer } from '../steps/habitat/layers.js';
 
-const KINDS = ['seagrass', 'oyster', 'artificial_reef'];
 const EDITED_MS = Date.parse('2026-05-13T18:00:00Z');
 
 const feature = (properties, type, coordinates) => ({
@@ -128,7 +128,7 @@ const importFiles = async (files) => {
   await importHabitat({ from, into, report: () => {} });
 };
 
-const readLayers = () => Promise.all(KINDS.map((kind) => readHabitatLayer(kind, into)));
+const readLayers = () => Promise.all(HABITAT_KINDS.map((kind) => readHabitatLayer(kind, into)));
 
 beforeAll(async () => {
   scratch = await mkdtemp(join(tmpdir(), 'grassline-habitat-'));

@@ -1,4 +1,6 @@
 // Says which habitat data a build bundles.
+import { HABITAT_KINDS } from '@grassline/rules/spots';
+import { formatYears } from '@grassline/rules/wording';
 import { readHabitatLayer } from '../steps/habitat/layers.js';
 
 const ORIGINS = {
@@ -6,9 +8,9 @@ const ORIGINS = {
   gazetteer: 'the gazetteer’s figures (npm run habitat:import adds survey outlines)',
 };
 
-for (const kind of ['seagrass', 'oyster', 'artificial_reef']) {
+for (const kind of HABITAT_KINDS) {
   const { origin, features, survey_years: years } = await readHabitatLayer(kind);
   console.log(
-    `Habitat, ${kind}: ${features.length} features of ${[...new Set(years)].join('–')}, from ${ORIGINS[origin]}`,
+    `Habitat, ${kind}: ${features.length} features of ${formatYears(years)}, from ${ORIGINS[origin]}`,
   );
 }

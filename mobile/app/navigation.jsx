@@ -14,13 +14,14 @@ import SessionUsher from './account/session-usher.jsx';
 import BadgeCelebration from './log/badge-celebration.jsx';
 import { LOG_SCREENS } from './log/screens.js';
 import { PLACE_SCREENS } from './places/screens.js';
+import { SETTINGS_SCREENS } from './settings/screens.js';
 import ScreenFrame from './shared/screen-frame.jsx';
 import Tabs, { TAB_PATHS } from './tabs/index.jsx';
 
 const Stack = createNativeStackNavigator();
 
 /** Each is `{ name, path, title, component, tab? }`. Paths stay clear of the API's, which shares the host. */
-export const SCREENS = [...PLACE_SCREENS, ...LOG_SCREENS, ...ACCOUNT_SCREENS];
+export const SCREENS = [...PLACE_SCREENS, ...LOG_SCREENS, ...ACCOUNT_SCREENS, ...SETTINGS_SCREENS];
 
 const LINKING = {
   prefixes: [createURL('/')],

@@ -1,9 +1,6 @@
 import { z } from 'zod';
-import { TRIAL_MS } from '../plan/index.js';
 import { REGION_CODES } from '../regions/index.js';
-import { DAY_MS } from '../time/index.js';
 
-export const TRIAL_DAYS = TRIAL_MS / DAY_MS;
 export const CODE_DIGITS = 8;
 export const CODE_LIFE_MINUTES = 15;
 export const PASSWORD_MIN_CHARACTERS = 8;

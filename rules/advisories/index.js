@@ -1,5 +1,4 @@
-import { hourWords } from '../report/phrases.js';
-import { addDays, dateOf, formatDate, MINUTE_MS } from '../time/index.js';
+import { addDays, dateOf, formatDate, hourWords, MINUTE_MS } from '../time/index.js';
 
 /**
  * @typedef {object} Advisory

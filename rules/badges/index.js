@@ -1,4 +1,5 @@
 import { groupBy } from 'es-toolkit/array/groupBy';
+import { nearestQuarterOf } from '../sky/index.js';
 import { dateOf, monthOf } from '../time/index.js';
 
 const SLAM_SPECIES = ['snook', 'redfish', 'trout'];
@@ -106,7 +107,7 @@ const BADGES = [
     rule: 'Catch fish around the new moon, the full moon and both quarters.',
     goal: 4,
     count: howManyKinds(
-      ({ fish }) => fish.conditions && Math.round(fish.conditions.moon_phase * 4) % 4,
+      ({ fish }) => fish.conditions && nearestQuarterOf(fish.conditions.moon_phase),
     ),
   },
   {

@@ -4,6 +4,7 @@ import { memoize } from 'es-toolkit/function/memoize';
 import { range } from 'es-toolkit/math/range';
 import { sumBy } from 'es-toolkit/math/sumBy';
 import { learnBias } from '../scoring/index.js';
+import { nearestQuarterOf } from '../sky/index.js';
 import { bitingSpecies, SPECIES } from '../species/index.js';
 import { coastTime, DAY_MS, MINUTE_MS } from '../time/index.js';
 
@@ -11,7 +12,6 @@ import { coastTime, DAY_MS, MINUTE_MS } from '../time/index.js';
 
 const LEAST_SAMPLE = 5;
 const RECENT_CATCHES = 50;
-const MOON_QUARTERS = 4;
 // Too short for the clocks to change twice.
 const OFFSET_BLOCK_MS = 14 * DAY_MS;
 
@@ -90,7 +90,6 @@ const tallyOver = (keys, values) => {
 export const patternsOf = (catches) => {
   const hourAt = createHourReader();
   const known = conditionsOf(catches);
-  const nearestQuarter = (phase) => (Math.round(phase * MOON_QUARTERS) / MOON_QUARTERS) % 1;
   return {
     tide: tallyOver(
       ['rising', 'falling', 'slack'],
@@ -102,7 +101,7 @@ export const patternsOf = (catches) => {
     ),
     moon: tallyOver(
       [0, 0.25, 0.5, 0.75],
-      known.map((moment) => nearestQuarter(moment.moon_phase)),
+      known.map((moment) => nearestQuarterOf(moment.moon_phase)),
     ),
   };
 };

@@ -1,6 +1,7 @@
 import { addDays, DAY_MS } from '../time/index.js';
 
-export const TRIAL_MS = 7 * DAY_MS;
+export const TRIAL_DAYS = 7;
+export const TRIAL_MS = TRIAL_DAYS * DAY_MS;
 
 const FREE_FORECAST_DAYS = 2;
 const PRO_FORECAST_DAYS = 7;

@@ -23,7 +23,7 @@ const cuesOf = ({ month, tide, weather, sky }) => {
   };
 };
 
-/** Each species' choices, of which the first that holds is given. */
+/** Each species' choices, of which the first that holds is given. docs/scoring.md has sources. */
 const TACTICS = {
   snook: ({ isCold, isWindy, isBeachSeason, calmLight, flow, flowTime }) => [
     isCold && 'plastic shrimp crawled past deep docks, once the sun has warmed them',

@@ -1,5 +1,5 @@
 import { speciesName } from '../species/index.js';
-import { coastTime, formatHour } from '../time/index.js';
+import { coastTime } from '../time/index.js';
 import { compassWord } from '../wording/index.js';
 
 export const capitalised = (text) => text[0].toUpperCase() + text.slice(1);
@@ -12,10 +12,6 @@ export const listed = (items, lastJoin = ' and ') =>
   [items.slice(0, -1).join(', '), items.at(-1)].filter(Boolean).join(lastJoin);
 
 export const withArticle = (text) => `${/^[aeiou]/.test(text) ? 'an' : 'a'} ${text}`;
-
-/** `2 PM`, `noon` */
-export const hourWords = (atMs) =>
-  formatHour(atMs).replace(/^[NM]/, (first) => first.toLowerCase());
 
 /** `east wind`, or `wind` when its direction is unknown. */
 export const windWords = ({ wind_dir_deg: fromDeg }, noun = 'wind') =>

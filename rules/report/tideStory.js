@@ -1,6 +1,6 @@
-import { formatClock, HOUR_MS } from '../time/index.js';
+import { formatClock, HOUR_MS, hourWords } from '../time/index.js';
 import { compassPoint, formatFeet } from '../wording/index.js';
-import { hourWords, listed, paragraph, timeOfDay, windWords } from './phrases.js';
+import { listed, paragraph, timeOfDay, windWords } from './phrases.js';
 import { WIND_MPH } from './weatherFacts.js';
 
 const SMALL_MOVE_FT = 0.4;

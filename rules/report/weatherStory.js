@@ -1,7 +1,7 @@
 import { greatest } from 'd3-array';
-import { HOUR_MS } from '../time/index.js';
+import { HOUR_MS, hourWords } from '../time/index.js';
 import { compassWord } from '../wording/index.js';
-import { hourWords, listed, paragraph, windWords, withArticle } from './phrases.js';
+import { listed, paragraph, windWords, withArticle } from './phrases.js';
 import { COLD_F, sumUpWeather, THUNDER_PCT, WIND_MPH } from './weatherFacts.js';
 
 const FELT_MPH = 3;

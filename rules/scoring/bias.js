@@ -10,11 +10,15 @@ import { FACTOR_MAXIMUMS } from './factors.js';
 const LEAST_CATCHES = 3;
 const POINTS_PER_CATCH = 2;
 
-const onTide = (phase, when) => ({ group: 'tide', when, holds: (m) => m.tidePhase === phase });
+const onTide = (phase, when) => ({
+  group: 'tide',
+  when,
+  holds: (moment) => moment.tidePhase === phase,
+});
 const inPeriod = (period) => ({
   group: 'solunar',
   when: `in a ${period} period`,
-  holds: (m) => m.solunar === period,
+  holds: (moment) => moment.solunar === period,
 });
 
 const FACTORS = {
@@ -23,7 +27,11 @@ const FACTORS = {
   tide_slack: onTide('slack', 'at the turn of the tide'),
   solunar_major: inPeriod('major'),
   solunar_minor: inPeriod('minor'),
-  low_light: { group: 'light', when: 'at dawn or dusk', holds: (m) => isLowLight(m.light) },
+  low_light: {
+    group: 'light',
+    when: 'at dawn or dusk',
+    holds: (moment) => isLowLight(moment.light),
+  },
 };
 
 // Only a group's commonest value counts. Otherwise a long log would add 10 to every hour.

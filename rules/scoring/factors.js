@@ -10,18 +10,29 @@ export const FACTOR_MAXIMUMS = {
   personal: 10,
 };
 
+const TIDE_POINTS_PER_FT_AN_HOUR = 100;
+
 const UNKNOWN_WIND_POINTS = 10;
+const CALM_POINTS = 10;
+const WIND_MPH = { idealFrom: 5, idealTo: 12, blownOut: 25 };
 
 /** Full points from 0.3 ft an hour. */
 export const tidePoints = ({ phase, rateFtPerHour }) =>
-  phase === 'slack' ? 0 : Math.min(FACTOR_MAXIMUMS.tide, Math.round(100 * rateFtPerHour));
+  phase === 'slack'
+    ? 0
+    : Math.min(FACTOR_MAXIMUMS.tide, Math.round(TIDE_POINTS_PER_FT_AN_HOUR * rateFtPerHour));
 
 /** A ripple hides the angler, so flat calm earns half. `null` is unknown, never calm. */
 export const windPoints = (windMph) => {
   if (windMph === null) return UNKNOWN_WIND_POINTS;
-  if (windMph < 5) return Math.round(10 + 2 * windMph);
-  if (windMph <= 12) return FACTOR_MAXIMUMS.wind;
-  return Math.max(0, Math.round((FACTOR_MAXIMUMS.wind * (25 - windMph)) / 13));
+
+  const { idealFrom, idealTo, blownOut } = WIND_MPH;
+  const fullPoints = FACTOR_MAXIMUMS.wind;
+  if (windMph < idealFrom) {
+    return Math.round(CALM_POINTS + ((fullPoints - CALM_POINTS) / idealFrom) * windMph);
+  }
+  if (windMph <= idealTo) return fullPoints;
+  return Math.max(0, Math.round((fullPoints * (blownOut - windMph)) / (blownOut - idealTo)));
 };
 
 const SOLUNAR_POINTS = { major: FACTOR_MAXIMUMS.solunar, minor: 10, none: 0 };

@@ -77,6 +77,9 @@ export const moonAt = (atMs) => {
   return { phase, fraction };
 };
 
+/** The phase of the nearest new, quarter or full moon: 0, 0.25, 0.5 or 0.75. */
+export const nearestQuarterOf = (phase) => (Math.round(phase * 4) / 4) % 1;
+
 const QUARTER_NAMES = ['New moon', 'First quarter', 'Full moon', 'Last quarter'];
 const BETWEEN_NAMES = ['Waxing crescent', 'Waxing gibbous', 'Waning gibbous', 'Waning crescent'];
 const ONE_DAY_OF_CYCLE = 1 / 29.53;

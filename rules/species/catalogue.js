@@ -1,8 +1,8 @@
 const ALL_YEAR = [1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12];
 
 /**
- * Months, lures and baits are what local guides and reporters say, not survey data;
- * docs/scoring.md names the sources. Codes are stored in catch logs, so they never change.
+ * Months are what local guides and reporters say, not survey data; docs/scoring.md names the
+ * sources. Codes are stored in catch logs, so they never change.
  */
 export const SPECIES = {
   snook: {
@@ -11,8 +11,6 @@ export const SPECIES = {
     otherNames: ['common snook', 'linesider', 'robalo'],
     months: [3, 4, 5, 6, 7, 8, 9, 10],
     peakMonths: [],
-    lures: ['shad-tail jig', 'topwater plug', 'plastic shrimp'],
-    baits: ['scaled sardine', 'pinfish'],
   },
   redfish: {
     name: 'Redfish',
@@ -20,8 +18,6 @@ export const SPECIES = {
     otherNames: ['red drum', 'channel bass'],
     months: ALL_YEAR,
     peakMonths: [9, 10],
-    lures: ['gold spoon', 'paddle tail', 'twitchbait'],
-    baits: ['shrimp', 'pinfish', 'cut bait'],
   },
   trout: {
     name: 'Seatrout',
@@ -29,8 +25,6 @@ export const SPECIES = {
     otherNames: ['spotted seatrout', 'speckled trout'],
     months: ALL_YEAR,
     peakMonths: [12, 1, 2],
-    lures: ['soft-plastic jig', 'suspending plug'],
-    baits: ['live shrimp'],
   },
   tarpon: {
     name: 'Tarpon',
@@ -38,8 +32,6 @@ export const SPECIES = {
     otherNames: ['Atlantic tarpon', 'silver king'],
     months: [4, 5, 6, 7, 8, 9],
     peakMonths: [5, 6, 7],
-    lures: ['swimbait'],
-    baits: ['small crab', 'herring', 'cut bait'],
   },
   sheepshead: {
     name: 'Sheepshead',
@@ -47,8 +39,6 @@ export const SPECIES = {
     otherNames: ['convict fish'],
     months: [12, 1, 2, 3],
     peakMonths: [1, 2, 3],
-    lures: [],
-    baits: ['fiddler crab', 'shrimp', 'sand flea'],
   },
   mangrove_snapper: {
     name: 'Mangrove snapper',
@@ -56,8 +46,6 @@ export const SPECIES = {
     otherNames: ['gray snapper', 'mango'],
     months: [8, 9, 12, 1, 2],
     peakMonths: [8, 9],
-    lures: ['small jig'],
-    baits: ['shrimp', 'sardine'],
   },
   spanish_mackerel: {
     name: 'Spanish mackerel',
@@ -65,8 +53,6 @@ export const SPECIES = {
     otherNames: ['Atlantic Spanish mackerel'],
     months: [3, 4, 5, 9, 10, 11],
     peakMonths: [3, 10],
-    lures: ['silver spoon', 'white jig'],
-    baits: ['sardine', 'threadfin'],
   },
   king_mackerel: {
     name: 'King mackerel',
@@ -74,8 +60,6 @@ export const SPECIES = {
     otherNames: ['kingfish'],
     months: [3, 4, 5, 10, 11],
     peakMonths: [],
-    lures: ['trolled spoon'],
-    baits: ['live sardine', 'blue runner'],
   },
   pompano: {
     name: 'Pompano',
@@ -83,8 +67,6 @@ export const SPECIES = {
     otherNames: ['Florida pompano'],
     months: [3, 4, 10, 11, 12],
     peakMonths: [],
-    lures: ['small jig'],
-    baits: ['sand flea', 'shrimp'],
   },
   cobia: {
     name: 'Cobia',
@@ -92,8 +74,6 @@ export const SPECIES = {
     otherNames: ['ling'],
     months: [5, 10],
     peakMonths: [],
-    lures: ['soft-plastic jig'],
-    baits: ['crab', 'pinfish'],
   },
   black_drum: {
     name: 'Black drum',
@@ -101,8 +81,6 @@ export const SPECIES = {
     otherNames: [],
     months: [1, 2, 3],
     peakMonths: [],
-    lures: ['scented jig'],
-    baits: ['shrimp', 'crab'],
   },
   flounder: {
     name: 'Flounder',
@@ -110,8 +88,6 @@ export const SPECIES = {
     otherNames: ['Gulf flounder'],
     months: [11, 12, 1, 2],
     peakMonths: [],
-    lures: ['slow-dragged jig'],
-    baits: ['shrimp', 'sardine'],
   },
   tripletail: {
     name: 'Tripletail',
@@ -119,8 +95,6 @@ export const SPECIES = {
     otherNames: ['Atlantic tripletail'],
     months: [3, 4, 5, 10, 11, 12],
     peakMonths: [],
-    lures: ['plastic shrimp'],
-    baits: ['shrimp under a float'],
   },
   jack: {
     name: 'Jack crevalle',
@@ -128,8 +102,6 @@ export const SPECIES = {
     otherNames: ['crevalle jack'],
     months: [6, 7, 8, 10, 12, 1, 2],
     peakMonths: [10],
-    lures: ['spoon', 'jig'],
-    baits: ['sardine'],
   },
   ladyfish: {
     name: 'Ladyfish',
@@ -137,8 +109,6 @@ export const SPECIES = {
     otherNames: ['skipjack'],
     months: ALL_YEAR,
     peakMonths: [],
-    lures: ['jig'],
-    baits: ['shrimp'],
   },
   bluefish: {
     name: 'Bluefish',
@@ -146,8 +116,6 @@ export const SPECIES = {
     otherNames: [],
     months: [10, 11, 12, 1, 2, 3, 4],
     peakMonths: [],
-    lures: ['spoon', 'jig'],
-    baits: ['sardine'],
   },
   gag: {
     name: 'Gag grouper',
@@ -155,8 +123,6 @@ export const SPECIES = {
     otherNames: ['gag'],
     months: [10, 11, 12],
     peakMonths: [],
-    lures: ['diving plug'],
-    baits: ['pinfish'],
   },
   whiting: {
     name: 'Whiting',
@@ -164,8 +130,6 @@ export const SPECIES = {
     otherNames: ['Gulf kingfish'],
     months: [11, 12, 1, 2, 3],
     peakMonths: [],
-    lures: ['small tipped jig'],
-    baits: ['shrimp'],
   },
   little_tunny: {
     name: 'Little tunny',
@@ -173,8 +137,6 @@ export const SPECIES = {
     otherNames: ['false albacore', 'bonito'],
     months: [10, 11, 12],
     peakMonths: [],
-    lures: ['spoon', 'white jig'],
-    baits: ['sardine'],
   },
   blacktip_shark: {
     name: 'Blacktip shark',
@@ -182,7 +144,5 @@ export const SPECIES = {
     otherNames: ['blacktip'],
     months: [5, 6, 7, 8, 9],
     peakMonths: [],
-    lures: [],
-    baits: ['cut bait'],
   },
 };

@@ -8,6 +8,8 @@ export const SPOT_TYPES = {
   shoreline: { name: 'Shoreline', plural: 'Shorelines' },
 };
 
+export const HABITAT_KINDS = ['seagrass', 'oyster', 'artificial_reef'];
+
 /**
  * Whether a spot suits the way an angler fishes. Boats keep clear of the lines around a pier
  * that is open to anglers, but fish a bridge or a park's shoreline like any other water.

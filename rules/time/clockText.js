@@ -10,6 +10,10 @@ export const formatHour = (atMs) => {
   return { 0: 'Midnight', 12: 'Noon' }[time.hour] ?? time.toFormat('h a');
 };
 
+/** An hour within a sentence: `2 PM`, `noon`. */
+export const hourWords = (atMs) =>
+  formatHour(atMs).replace(/^[NM]/, (first) => first.toLowerCase());
+
 /** `10 AM – Noon` */
 export const formatSpan = (startMs, endMs) => `${formatHour(startMs)} – ${formatHour(endMs)}`;
 

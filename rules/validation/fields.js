@@ -6,7 +6,9 @@ import { readTypedMeasure } from './typedMeasure.js';
 // PostgreSQL stores neither NUL nor half of a surrogate pair. The `u` flag lets whole pairs by.
 const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
 const WITHOUT_SECONDS = /T\d\d:\d\d(?=[Z+-])/;
-const FIRST_YEAR = 1950;
+
+/** The earliest year that a log may hold. */
+export const FIRST_YEAR = 1950;
 const LAST_YEAR = 2099;
 
 export const orNull = (schema) => schema.nullable().default(null);

@@ -1,1 +1,2 @@
+export { FIRST_YEAR } from './fields.js';
 export * from './records.js';

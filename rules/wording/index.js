@@ -1,2 +1,3 @@
+export * from './lists.js';
 export * from './measures.js';
 export * from './notices.js';

@@ -1,5 +1,5 @@
 import { groups, sum } from 'd3-array';
-import { countOf } from '@grassline/rules/wording';
+import { countOf, formatYears } from '@grassline/rules/wording';
 import { Refusal } from '../gazetteer/refusal.js';
 import { toShape } from '../water/shapes.js';
 import { writeImported } from './imported.js';
@@ -21,7 +21,7 @@ const buildLayer = (kind, records, report) => {
   report(`Generalising ${countOf(records.length, `${kind} record`)}`);
   const layer = SURVEY_LAYERS[kind](records);
   if (layer.features.length === 0) throw new Refusal(`No ${kind} bed is large enough to chart`);
-  const years = [...new Set(layer.survey_years)].join('–');
+  const years = formatYears(layer.survey_years);
   const sizeMb = (JSON.stringify(layer).length / 1e6).toFixed(2);
   report(`  ${amountIn(layer, records)}, ${years}, ${sizeMb} MB`);
   return layer;

@@ -1,3 +1,4 @@
+import { HABITAT_KINDS } from '@grassline/rules/spots';
 import { greatest, groups, sum } from 'd3-array';
 import { readHabitatLayer } from '../habitat/layers.js';
 import { readIslands } from '../water/sea.js';
@@ -42,7 +43,7 @@ const provenanceOf = ({ type, features, ...provenance }) => provenance;
 /** The habitat layers as the phone draws them, and apart from them what the legend says of each. */
 export const buildFiles = async () => {
   const [seagrass, oysters, reefs] = await Promise.all(
-    ['seagrass', 'oyster', 'artificial_reef'].map((kind) => readHabitatLayer(kind)),
+    HABITAT_KINDS.map((kind) => readHabitatLayer(kind)),
   );
   const land = readIslands().flat();
   const grassThatIs = (density) =>

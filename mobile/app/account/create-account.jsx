@@ -1,4 +1,5 @@
-import { registrationInput, TRIAL_DAYS } from '@grassline/rules/accounts';
+import { registrationInput } from '@grassline/rules/accounts';
+import { TRIAL_DAYS } from '@grassline/rules/plan';
 import { useSelector } from 'react-redux';
 import EntryFields from '../../components/account/EntryFields.jsx';
 import FormPage from '../../components/account/FormPage.jsx';

@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import FailureNotice from '../../components/account/FailureNotice.jsx';
 import FormPage from '../../components/account/FormPage.jsx';
+import FailureNotice from '../../components/ui/FailureNotice.jsx';
 import Notice from '../../components/ui/Notice.jsx';
 import TapButton from '../../components/ui/TapButton.jsx';
 import { useAttempt } from '../../hooks/useAttempt.js';

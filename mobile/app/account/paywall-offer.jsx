@@ -1,4 +1,4 @@
-import { TRIAL_DAYS } from '@grassline/rules/accounts';
+import { TRIAL_DAYS } from '@grassline/rules/plan';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector, useStore } from 'react-redux';

@@ -1,4 +1,4 @@
-import { TRIAL_DAYS } from '@grassline/rules/accounts';
+import { TRIAL_DAYS } from '@grassline/rules/plan';
 import { countOf } from '@grassline/rules/wording';
 import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';

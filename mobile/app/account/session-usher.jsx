@@ -7,13 +7,12 @@ import Type from '../../components/ui/Type.jsx';
 import { sharing } from '../../services/device/sharing.js';
 import { farewellSeen, selectArrival, selectFarewell } from '../../store/session/slice.js';
 import { LOG_SCREENS } from '../log/screens.js';
+import { SETTINGS_SCREENS } from '../settings/screens.js';
 import { leaveEntry, leaveScreens } from './leaveScreens.js';
-import { ACCOUNT_SCREENS } from './screens.js';
 
-const MEMBERS_SCREENS = [
-  ...LOG_SCREENS,
-  ...ACCOUNT_SCREENS.filter(({ isForMembers }) => isForMembers),
-].map(({ name }) => name);
+const MEMBERS_SCREENS = [...LOG_SCREENS, ...SETTINGS_SCREENS]
+  .filter(({ isForMembers }) => isForMembers)
+  .map(({ name }) => name);
 
 const WORDS = {
   refused: {

@@ -1,14 +1,14 @@
 import { REGIONS } from '@grassline/rules/regions';
 import { dateOf } from '@grassline/rules/time';
+import { joinFacts } from '@grassline/rules/wording';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { joinFacts } from '../../components/places/spotWords.js';
-import { describeTime } from '../../components/today/timeWords.js';
 import Icon from '../../components/ui/Icon.jsx';
 import Tappable from '../../components/ui/Tappable.jsx';
 import Type from '../../components/ui/Type.jsx';
 import { selectToday } from '../../store/lifecycle.js';
+import { describeTime } from '../../wording/timeWords.js';
 import RegionSheet from '../shared/region-sheet.jsx';
 
 const TROUBLES = { offline: 'No signal', failed: 'Can’t refresh' };

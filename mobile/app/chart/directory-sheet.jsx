@@ -1,15 +1,15 @@
 import launches from '@grassline/chart/snapshot/launches.json' with { type: 'json' };
 import { tideTable } from '@grassline/chart/stations.js';
 import { regionAt, REGIONS } from '@grassline/rules/regions';
+import { joinFacts } from '@grassline/rules/wording';
 import { useState } from 'react';
 import Swatch from '../../components/chart/Swatch.jsx';
-import { LAUNCH_KINDS } from '../../components/places/accessWords.js';
-import { joinFacts } from '../../components/places/spotWords.js';
 import ListRow from '../../components/ui/ListRow.jsx';
 import Segments from '../../components/ui/Segments.jsx';
 import Sheet from '../../components/ui/Sheet.jsx';
 import { useLazyValue } from '../../hooks/useLazyValue.js';
 import { baseChart, habitatChart } from '../../services/chartData.js';
+import { LAUNCH_KINDS } from '../../wording/accessWords.js';
 import PlaceSheet, { CLOSURE_NAMES } from './place-sheet.jsx';
 import { usePlaceOpener } from './usePlaceOpener.js';
 

@@ -1,6 +1,12 @@
 import { isLowLight, solunarPeriodOf } from '@grassline/rules/sky';
 import { addDays, slotsOf, slotStartOf } from '@grassline/rules/time';
-import { formatWind, LIGHT_NAMES, SOLUNAR_NAMES, TIDE_PHASE_NAMES } from '@grassline/rules/wording';
+import {
+  formatWind,
+  joinFacts,
+  LIGHT_NAMES,
+  SOLUNAR_NAMES,
+  TIDE_PHASE_NAMES,
+} from '@grassline/rules/wording';
 import { useNavigation } from '@react-navigation/native';
 import { clamp } from 'es-toolkit/math/clamp';
 import { memo, useMemo } from 'react';
@@ -9,8 +15,6 @@ import { useDispatch, useSelector } from 'react-redux';
 import HourStrip from '../../components/chart/HourStrip.jsx';
 import { OWN_LAYER, OWN_LAYOUT } from '../../components/chart/browserHints.js';
 import { slotLabels } from '../../components/chart/slotLabels.js';
-import { joinFacts } from '../../components/places/spotWords.js';
-import { describeSpan } from '../../components/today/timeWords.js';
 import Chip from '../../components/ui/Chip.jsx';
 import Type from '../../components/ui/Type.jsx';
 import { RADIUS, SHADOWS, SPACE, TARGET_PT } from '../../config/theme.js';
@@ -21,6 +25,7 @@ import { choiceCleared, slotChosen } from '../../store/forecast/index.js';
 import { selectNowMs } from '../../store/lifecycle.js';
 import { selectRegion } from '../../store/preferences.js';
 import { selectHasPro } from '../../store/session/index.js';
+import { describeSpan } from '../../wording/timeWords.js';
 import DayPicker from '../shared/day-picker.jsx';
 
 const LARGEST_TEXT_SCALE = 1.3;

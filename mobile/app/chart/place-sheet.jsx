@@ -1,6 +1,5 @@
 import { regionAt } from '@grassline/rules/regions';
 import { formatFeet } from '@grassline/rules/wording';
-import { formatPosition } from '../../components/log/logWords.js';
 import ListRow from '../../components/ui/ListRow.jsx';
 import Notice from '../../components/ui/Notice.jsx';
 import Sheet from '../../components/ui/Sheet.jsx';
@@ -8,6 +7,7 @@ import TapButton from '../../components/ui/TapButton.jsx';
 import Type from '../../components/ui/Type.jsx';
 import { useLazyValue } from '../../hooks/useLazyValue.js';
 import { regionAtlases } from '../../services/atlases.js';
+import { formatPosition } from '../../wording/logWords.js';
 
 export const CLOSURE_NAMES = {
   no_entry: 'No entry',

@@ -1,15 +1,14 @@
 import { distanceM, METERS_PER_MILE } from '@grassline/rules/geometry';
 import { rankSpots, SPOT_TYPES } from '@grassline/rules/spots';
-import { countOf } from '@grassline/rules/wording';
+import { countOf, joinFacts } from '@grassline/rules/wording';
 import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import SpotRow from '../../components/places/SpotRow.jsx';
-import { joinFacts } from '../../components/places/spotWords.js';
-import { describeSpan } from '../../components/today/timeWords.js';
 import IconButton from '../../components/ui/IconButton.jsx';
 import Notice from '../../components/ui/Notice.jsx';
 import Type from '../../components/ui/Type.jsx';
 import { SPACE } from '../../config/theme.js';
+import { describeSpan } from '../../wording/timeWords.js';
 import DirectorySheet from './directory-sheet.jsx';
 import ListChips from './list-chips.jsx';
 import { useShownView } from './shownView.js';

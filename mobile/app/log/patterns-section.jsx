@@ -2,7 +2,6 @@ import { filterCatches, overallBiasOf, patternsOf, tallyOf } from '@grassline/ru
 import { explainWeight } from '@grassline/rules/scoring';
 import { moonPhaseName } from '@grassline/rules/sky';
 import { speciesName } from '@grassline/rules/species';
-import { dateOf, formatDate } from '@grassline/rules/time';
 import { TIDE_PHASE_NAMES } from '@grassline/rules/wording';
 import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
@@ -10,7 +9,6 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
 import FishPlate from '../../components/art/FishPlate.jsx';
 import HourColumns from '../../components/log/HourColumns.jsx';
-import { formatInches, hourName, TIDE_ICONS } from '../../components/log/logWords.js';
 import TallyBars from '../../components/log/TallyBars.jsx';
 import TallyCard from '../../components/log/TallyCard.jsx';
 import MoonDisc from '../../components/sky/MoonDisc.jsx';
@@ -25,6 +23,8 @@ import { SPACE } from '../../config/theme.js';
 import { selectCatches, selectGear } from '../../store/logbook/index.js';
 import { selectPersonalBests } from '../../store/logViews.js';
 import { selectHasPro } from '../../store/session/index.js';
+import { formatInches, hourName, TIDE_ICONS } from '../../wording/logWords.js';
+import { describeDate } from '../../wording/timeWords.js';
 import EmptySection from './empty-section.jsx';
 import { useAddAction } from './useAddAction.js';
 
@@ -123,7 +123,7 @@ const PersonalBests = ({ species }) => {
           key={fish.id}
           leading={<FishPlate species={fish.species} widthPt={68} />}
           title={speciesName(fish.species)}
-          detail={formatDate(dateOf(Date.parse(fish.caught_at)), 'withYear')}
+          detail={describeDate(fish.caught_at)}
           value={formatInches(fish.length_in)}
           trailing={null}
           onPress={() => navigation.navigate('CatchDetail', { catchId: fish.id })}

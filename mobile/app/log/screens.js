@@ -1,4 +1,4 @@
-import { forMembers } from '../account/members-only.jsx';
+import { forMembers } from '../shared/members-only.jsx';
 import CatchDetail from './catches/catch-detail.jsx';
 import CatchEditor from './editor/catch-editor.jsx';
 import BoatEditor from './tackle/boat-editor.jsx';

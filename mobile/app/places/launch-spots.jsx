@@ -1,13 +1,13 @@
 import { distanceM, METERS_PER_MILE } from '@grassline/rules/geometry';
 import { isRecommended, rankSpots, shortList, suitsAccess } from '@grassline/rules/spots';
 import { useSelector } from 'react-redux';
-import { describeDay, describeSpan } from '../../components/today/timeWords.js';
 import Card from '../../components/ui/Card.jsx';
 import LoadingState from '../../components/ui/LoadingState.jsx';
 import Type from '../../components/ui/Type.jsx';
 import { useLazyValue } from '../../hooks/useLazyValue.js';
 import { regionAtlases } from '../../services/atlases.js';
 import { selectToday } from '../../store/lifecycle.js';
+import { describeDay, describeSpan } from '../../wording/timeWords.js';
 import SpotRows from '../shared/spot-rows.jsx';
 
 const SHOWN_SPOTS = 6;

@@ -1,20 +1,19 @@
+import { joinFacts, NOT_RECORDED } from '@grassline/rules/wording';
 import { useSelector } from 'react-redux';
-import { describeSource, LAUNCH_KINDS } from '../../components/places/accessWords.js';
 import PlacePage from '../../components/places/PlacePage.jsx';
-import { joinFacts } from '../../components/places/spotWords.js';
 import Card from '../../components/ui/Card.jsx';
 import ListRow from '../../components/ui/ListRow.jsx';
 import Type from '../../components/ui/Type.jsx';
 import { useForecast } from '../../hooks/useForecast.js';
 import { launchById } from '../../services/launches.js';
 import { selectChosenDate, selectChosenSlotMs } from '../../store/forecast/index.js';
+import { describeSource, LAUNCH_KINDS } from '../../wording/accessWords.js';
 import { shownView } from '../chart/shownView.js';
 import AdvisoryBanners from '../shared/advisory-banners.jsx';
 import { LastUpdated, StandingNotice } from '../shared/forecast-standing.jsx';
 import LaunchSpots from './launch-spots.jsx';
 import UnknownPlace from './unknown-place.jsx';
 
-const NOT_RECORDED = 'Not recorded';
 const YES_OR_NO = { true: 'Yes', false: 'No' };
 const LONGEST_VALUE = 17;
 

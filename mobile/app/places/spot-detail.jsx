@@ -1,12 +1,12 @@
 import { SPOT_TYPES } from '@grassline/rules/spots';
 import { formatDate, formatHour, slotStartOf } from '@grassline/rules/time';
+import { joinFacts } from '@grassline/rules/wording';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import ConditionsCard from '../../components/places/ConditionsCard.jsx';
 import PlacePage from '../../components/places/PlacePage.jsx';
 import SpotWarnings from '../../components/places/SpotWarnings.jsx';
-import { accessName, joinFacts } from '../../components/places/spotWords.js';
 import LoadingState from '../../components/ui/LoadingState.jsx';
 import LockedCard from '../../components/ui/LockedCard.jsx';
 import Page from '../../components/ui/Page.jsx';
@@ -20,6 +20,7 @@ import { sameHourOn, selectChosenDate, selectChosenSlotMs } from '../../store/fo
 import { selectCurrentSlotMs, selectToday } from '../../store/lifecycle.js';
 import { selectRegion } from '../../store/preferences.js';
 import { selectHasPro } from '../../store/session/index.js';
+import { accessName } from '../../wording/spotWords.js';
 import AdvisoryBanners from '../shared/advisory-banners.jsx';
 import { LastUpdated, StandingNotice } from '../shared/forecast-standing.jsx';
 import SpotActions from './spot-actions.jsx';

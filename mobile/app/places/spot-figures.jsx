@@ -2,11 +2,11 @@ import { formatDate } from '@grassline/rules/time';
 import { useDispatch, useSelector } from 'react-redux';
 import KeyFigures from '../../components/places/KeyFigures.jsx';
 import { tideFigures } from '../../components/tides/tideFigures.js';
-import { describeDay, describeDuration, describeSpan } from '../../components/today/timeWords.js';
 import { useForecast } from '../../hooks/useForecast.js';
 import { dateChosen } from '../../store/forecast/index.js';
 import { selectCurrentSlotMs, selectNowMs, selectToday } from '../../store/lifecycle.js';
 import { selectHasPro } from '../../store/session/index.js';
+import { describeDay, describeDuration, describeSpan } from '../../wording/timeWords.js';
 
 const describeWait = ({ startMs, endMs }, nowMs) => {
   if (nowMs >= endMs) return 'Passed';

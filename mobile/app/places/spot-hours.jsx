@@ -3,10 +3,10 @@ import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import HourStrip from '../../components/chart/HourStrip.jsx';
 import FactorRows from '../../components/places/FactorRows.jsx';
-import { describeSpan } from '../../components/today/timeWords.js';
 import Card from '../../components/ui/Card.jsx';
 import ListRow from '../../components/ui/ListRow.jsx';
 import { selectNowMs } from '../../store/lifecycle.js';
+import { describeSpan } from '../../wording/timeWords.js';
 import DayPicker from '../shared/day-picker.jsx';
 
 /**

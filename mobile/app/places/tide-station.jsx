@@ -1,22 +1,21 @@
 import { tideTable } from '@grassline/chart/stations.js';
 import { markersBetween } from '@grassline/rules/tides';
 import { dateOf, DAY_MS, dayBounds, formatRelativeDate } from '@grassline/rules/time';
-import { formatFeet } from '@grassline/rules/wording';
+import { formatFeet, joinFacts } from '@grassline/rules/wording';
 import { useSelector } from 'react-redux';
 import KeyFigures from '../../components/places/KeyFigures.jsx';
 import PlacePage from '../../components/places/PlacePage.jsx';
-import { joinFacts } from '../../components/places/spotWords.js';
 import SkyCard from '../../components/sky/SkyCard.jsx';
 import TideCurve from '../../components/tides/TideCurve.jsx';
 import { tideFigures } from '../../components/tides/tideFigures.js';
-import { TURN_NAMES } from '../../components/tides/tideWords.js';
-import { describeTime } from '../../components/today/timeWords.js';
 import Card from '../../components/ui/Card.jsx';
 import ListRow from '../../components/ui/ListRow.jsx';
 import Type from '../../components/ui/Type.jsx';
 import { selectChosenDate } from '../../store/forecast/index.js';
 import { selectNowMs, selectToday } from '../../store/lifecycle.js';
 import { selectHasPro } from '../../store/session/index.js';
+import { TURN_NAMES } from '../../wording/tideWords.js';
+import { describeTime } from '../../wording/timeWords.js';
 import DayPicker from '../shared/day-picker.jsx';
 import UnknownPlace from './unknown-place.jsx';
 

@@ -1,5 +1,5 @@
-import FactCards from '../../components/account/FactCards.jsx';
 import Card from '../../components/ui/Card.jsx';
+import FactCards from '../../components/ui/FactCards.jsx';
 import Notice from '../../components/ui/Notice.jsx';
 import Page from '../../components/ui/Page.jsx';
 import WebLink from '../../components/ui/WebLink.jsx';

@@ -1,9 +1,8 @@
 import { confirmsDeletion, DELETION_WORD } from '@grassline/rules/accounts';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import FailureNotice from '../../components/account/FailureNotice.jsx';
-import { catchCount } from '../../components/log/logWords.js';
 import Card from '../../components/ui/Card.jsx';
+import FailureNotice from '../../components/ui/FailureNotice.jsx';
 import ListRow from '../../components/ui/ListRow.jsx';
 import Notice from '../../components/ui/Notice.jsx';
 import Page from '../../components/ui/Page.jsx';
@@ -14,6 +13,7 @@ import { useAttempt } from '../../hooks/useAttempt.js';
 import { selectIsOnline } from '../../store/lifecycle.js';
 import { selectCatches } from '../../store/logbook/index.js';
 import { deleteAccount } from '../../store/session/leaving.js';
+import { catchCount } from '../../wording/logWords.js';
 
 const Confirmation = () => {
   const dispatch = useDispatch();

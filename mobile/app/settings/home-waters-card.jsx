@@ -1,9 +1,6 @@
-import { REGIONS } from '@grassline/rules/regions';
-import { SPOT_TYPES } from '@grassline/rules/spots';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { joinFacts } from '../../components/places/spotWords.js';
 import Card from '../../components/ui/Card.jsx';
 import IconButton from '../../components/ui/IconButton.jsx';
 import ListRow from '../../components/ui/ListRow.jsx';
@@ -16,6 +13,7 @@ import { useAttempt } from '../../hooks/useAttempt.js';
 import { useLazyValue } from '../../hooks/useLazyValue.js';
 import { coastAtlas } from '../../services/atlases.js';
 import { selectHomeSpotIds, setHomeWater } from '../../store/logbook/index.js';
+import { describeSpot } from '../../wording/spotWords.js';
 
 const HomeWaterRows = ({ spotIds, onOpen, onRemove }) => {
   const atlas = useLazyValue(coastAtlas);
@@ -29,7 +27,7 @@ const HomeWaterRows = ({ spotIds, onOpen, onRemove }) => {
         <ListRow
           icon="home-outline"
           title={name}
-          detail={spot && joinFacts([SPOT_TYPES[spot.type].name, REGIONS[spot.region].name])}
+          detail={spot && describeSpot(spot)}
           onPress={spot ? () => onOpen(spotId) : undefined}
           trailing={null}
           style={styles.spot}

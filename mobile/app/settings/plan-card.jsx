@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import PlanSummary from '../../components/account/PlanSummary.jsx';
-import TaskRow from '../../components/account/TaskRow.jsx';
 import Notice from '../../components/ui/Notice.jsx';
 import TapButton from '../../components/ui/TapButton.jsx';
+import TaskRow from '../../components/ui/TaskRow.jsx';
 import { selectPlan, selectTrialDaysLeft, selectUser } from '../../store/session/slice.js';
 import { useSubscription } from '../account/useSubscription.js';
 

@@ -1,4 +1,4 @@
-import FactCards from '../../components/account/FactCards.jsx';
+import FactCards from '../../components/ui/FactCards.jsx';
 import Notice from '../../components/ui/Notice.jsx';
 import Page from '../../components/ui/Page.jsx';
 

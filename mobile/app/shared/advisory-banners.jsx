@@ -1,8 +1,8 @@
 import { ADVISORIES_UNAVAILABLE, advisoryTiming } from '@grassline/rules/advisories';
+import { joinFacts } from '@grassline/rules/wording';
 import { Fragment, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { joinFacts } from '../../components/places/spotWords.js';
 import AdvisoryText from '../../components/today/AdvisoryText.jsx';
 import Icon from '../../components/ui/Icon.jsx';
 import Notice from '../../components/ui/Notice.jsx';

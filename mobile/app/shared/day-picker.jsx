@@ -1,10 +1,8 @@
 import { formatRelativeDate } from '@grassline/rules/time';
-import { formatWind } from '@grassline/rules/wording';
+import { formatWind, joinFacts } from '@grassline/rules/wording';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { joinFacts } from '../../components/places/spotWords.js';
-import { describeSpan, spanOf } from '../../components/today/timeWords.js';
 import Chip from '../../components/ui/Chip.jsx';
 import ChoiceRow from '../../components/ui/ChoiceRow.jsx';
 import ScoreBadge from '../../components/ui/ScoreBadge.jsx';
@@ -17,6 +15,7 @@ import { dateChosen, selectChosenDate } from '../../store/forecast/index.js';
 import { selectToday } from '../../store/lifecycle.js';
 import { selectRegion } from '../../store/preferences.js';
 import { selectHasPro } from '../../store/session/index.js';
+import { describeSpan, spanOf } from '../../wording/timeWords.js';
 
 const WeekRows = ({ region, today, chosenDate, onChoose }) => {
   const styles = useStyles();

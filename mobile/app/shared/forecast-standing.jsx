@@ -1,10 +1,10 @@
 import { MINUTE_MS } from '@grassline/rules/time';
+import { joinFacts } from '@grassline/rules/wording';
 import { useSelector } from 'react-redux';
-import { joinFacts } from '../../components/places/spotWords.js';
-import { describeDuration, describeTime } from '../../components/today/timeWords.js';
 import Notice from '../../components/ui/Notice.jsx';
 import Type from '../../components/ui/Type.jsx';
 import { selectNowMs } from '../../store/lifecycle.js';
+import { describeDuration, describeTime } from '../../wording/timeWords.js';
 
 const LEADS = {
   offline: 'No signal.',

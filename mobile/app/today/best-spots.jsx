@@ -2,12 +2,12 @@ import { windowScore } from '@grassline/rules/scoring';
 import { rankSpots, shortList, suitsAccess } from '@grassline/rules/spots';
 import { useMemo } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { describeSpan, spanOf } from '../../components/today/timeWords.js';
 import Card from '../../components/ui/Card.jsx';
 import Segments from '../../components/ui/Segments.jsx';
 import Type from '../../components/ui/Type.jsx';
 import { ACCESS_OPTIONS } from '../../config/access.js';
 import { accessChosen, selectAccess } from '../../store/preferences.js';
+import { describeSpan, spanOf } from '../../wording/timeWords.js';
 import SpotRows from '../shared/spot-rows.jsx';
 
 const SHOWN_SPOTS = 5;

@@ -1,8 +1,8 @@
 import { REGIONS } from '@grassline/rules/regions';
 import { useSelector } from 'react-redux';
-import { describeDay } from '../../components/today/timeWords.js';
 import WindowHero from '../../components/today/WindowHero.jsx';
 import { selectCurrentSlotMs, selectToday } from '../../store/lifecycle.js';
+import { describeDay } from '../../wording/timeWords.js';
 
 const NAMED_HOME_WATERS = 2;
 

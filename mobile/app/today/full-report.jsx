@@ -7,9 +7,9 @@ import SkyCard from '../../components/sky/SkyCard.jsx';
 import TideCard from '../../components/tides/TideCard.jsx';
 import LureCard from '../../components/today/LureCard.jsx';
 import SpeciesCard from '../../components/today/SpeciesCard.jsx';
-import { spanOf } from '../../components/today/timeWords.js';
 import WeatherCard from '../../components/today/WeatherCard.jsx';
 import { selectNowMs } from '../../store/lifecycle.js';
+import { spanOf } from '../../wording/timeWords.js';
 import BestSpots from './best-spots.jsx';
 
 /**

@@ -2,11 +2,11 @@ import { REGIONS } from '@grassline/rules/regions';
 import { shelterOf } from '@grassline/rules/spots';
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { describeSpan } from '../../components/today/timeWords.js';
 import Card from '../../components/ui/Card.jsx';
 import ListRow from '../../components/ui/ListRow.jsx';
 import Type from '../../components/ui/Type.jsx';
 import { selectHomeSpotIds, selectLogStatus } from '../../store/logbook/index.js';
+import { describeSpan } from '../../wording/timeWords.js';
 import SpotRows from '../shared/spot-rows.jsx';
 
 // Not `rankSpots`, which would leave out a home water that is closed or has no score.

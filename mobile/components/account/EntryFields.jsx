@@ -1,6 +1,6 @@
+import FailureNotice from '../ui/FailureNotice.jsx';
 import TapButton from '../ui/TapButton.jsx';
 import EmailField from './EmailField.jsx';
-import FailureNotice from './FailureNotice.jsx';
 import OrRule from './OrRule.jsx';
 import PasswordField from './PasswordField.jsx';
 

@@ -1,14 +1,12 @@
-import { TRIAL_DAYS } from '@grassline/rules/accounts';
-import { dateOf, formatDate } from '@grassline/rules/time';
+import { TRIAL_DAYS } from '@grassline/rules/plan';
 import { countOf } from '@grassline/rules/wording';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../config/theme.js';
 import { themedStyles } from '../../hooks/useTheme.js';
+import { describeDate } from '../../wording/timeWords.js';
 import Card from '../ui/Card.jsx';
 import Type from '../ui/Type.jsx';
 import ShoreBanner from './ShoreBanner.jsx';
-
-const dayOf = (isoTime) => formatDate(dateOf(Date.parse(isoTime)), 'withYear');
 
 const WORDS = {
   guest: () => ({
@@ -17,7 +15,7 @@ const WORDS = {
   }),
   trial: (user, daysLeft) => ({
     name: `Trial, ${countOf(daysLeft, 'day')} left`,
-    detail: `All of Pro until ${dayOf(user.trial_ends_at)}. You won’t be charged when it ends.`,
+    detail: `All of Pro until ${describeDate(user.trial_ends_at)}. You won’t be charged when it ends.`,
   }),
   free: () => ({
     name: 'Free plan',
@@ -25,7 +23,7 @@ const WORDS = {
   }),
   pro: (user) => ({
     name: 'Pro plan',
-    detail: `Paid through ${dayOf(user.pro_expires_at)}.`,
+    detail: `Paid through ${describeDate(user.pro_expires_at)}.`,
   }),
 };
 

@@ -1,6 +1,6 @@
-import { dateOf, formatDate } from '@grassline/rules/time';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../config/theme.js';
+import { describeDate } from '../../wording/timeWords.js';
 import BadgeArt from '../art/BadgeArt.jsx';
 import Card from '../ui/Card.jsx';
 import FillBar from '../ui/FillBar.jsx';
@@ -9,9 +9,7 @@ import Type from '../ui/Type.jsx';
 /** @param {{ badge: object, earnedAt?: string }} props - `badge` is one of `badgeProgress` */
 const BadgeTile = ({ badge: { code, title, rule, goal, progress }, earnedAt }) => {
   const toGo = progress < goal ? `${progress} of ${goal}` : 'Yours at the next sync';
-  const standing = earnedAt
-    ? `Earned ${formatDate(dateOf(Date.parse(earnedAt)), 'withYear')}`
-    : toGo;
+  const standing = earnedAt ? `Earned ${describeDate(earnedAt)}` : toGo;
   return (
     <Card
       accessible

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN, SPACE } from '../../config/theme.js';
 import { themedStyles } from '../../hooks/useTheme.js';
+import { formatInches } from '../../wording/logWords.js';
 import FishPlate from '../art/FishPlate.jsx';
 import Seagrass from '../art/Seagrass.jsx';
 import ChipRow from '../ui/ChipRow.jsx';
@@ -12,7 +13,6 @@ import Overlay from '../ui/Overlay.jsx';
 import Tag from '../ui/Tag.jsx';
 import Tappable from '../ui/Tappable.jsx';
 import Type from '../ui/Type.jsx';
-import { formatInches } from './logWords.js';
 import PhotoFrame from './PhotoFrame.jsx';
 
 const Photo = ({ uri, label }) => {

@@ -2,12 +2,12 @@ import { speciesName } from '@grassline/rules/species';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACE } from '../../config/theme.js';
 import { themedStyles } from '../../hooks/useTheme.js';
+import { formatInches } from '../../wording/logWords.js';
 import FishPlate from '../art/FishPlate.jsx';
 import Icon from '../ui/Icon.jsx';
 import Tappable from '../ui/Tappable.jsx';
 import Type from '../ui/Type.jsx';
 import ConditionsLine from './ConditionsLine.jsx';
-import { formatInches } from './logWords.js';
 import OwnPhoto from './OwnPhoto.jsx';
 
 const NARROW_PT = 375;

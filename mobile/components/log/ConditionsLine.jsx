@@ -2,11 +2,11 @@ import { moonPhaseName } from '@grassline/rules/sky';
 import { formatFeet, formatWind, TIDE_PHASE_NAMES } from '@grassline/rules/wording';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../config/theme.js';
+import { TIDE_ICONS } from '../../wording/logWords.js';
 import MoonDisc from '../sky/MoonDisc.jsx';
 import Icon from '../ui/Icon.jsx';
 import Tag from '../ui/Tag.jsx';
 import Type from '../ui/Type.jsx';
-import { TIDE_ICONS } from './logWords.js';
 
 const TAGS = {
   rejected: { label: 'Needs a correction', icon: 'alert-circle', tone: 'error' },

@@ -2,16 +2,15 @@ import { moonPhaseName } from '@grassline/rules/sky';
 import {
   formatFeet,
   formatWind,
+  joinFacts,
   LIGHT_NAMES,
+  NOT_RECORDED,
   SOLUNAR_NAMES,
   TIDE_PHASE_NAMES,
 } from '@grassline/rules/wording';
-import { joinFacts } from '../places/spotWords.js';
 import MoonDisc from '../sky/MoonDisc.jsx';
 import ListRow from '../ui/ListRow.jsx';
 import TileGrid from '../ui/TileGrid.jsx';
-
-const NOT_RECORDED = 'Not recorded';
 
 /** The tide, weather and moon at the moment of a catch. */
 const ConditionsTiles = ({ conditions }) => {

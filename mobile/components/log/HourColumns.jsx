@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { themedStyles } from '../../hooks/useTheme.js';
+import { catchCount, hourName } from '../../wording/logWords.js';
 import Type from '../ui/Type.jsx';
-import { catchCount, hourName } from './logWords.js';
 
 const TALLEST_PT = 72;
 const AXIS_HOURS = [0, 6, 12, 18];

@@ -1,8 +1,8 @@
 import { toIso } from '@grassline/rules/time';
 import { useState } from 'react';
+import { describeWhen } from '../../wording/logWords.js';
 import DateTimeSheet from '../ui/DateTimeSheet.jsx';
 import SelectField from '../ui/SelectField.jsx';
-import { describeWhen } from './logWords.js';
 
 /**
  * A date and time in a form. Other props go to the SelectField.

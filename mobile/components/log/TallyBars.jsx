@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../config/theme.js';
+import { catchCount } from '../../wording/logWords.js';
 import FillBar from '../ui/FillBar.jsx';
 import Type from '../ui/Type.jsx';
-import { catchCount } from './logWords.js';
 
 /**
  * @param {object} props

@@ -1,7 +1,7 @@
 import { leadersOf, sampleSizeOf } from '@grassline/rules/patterns';
+import { catchCount } from '../../wording/logWords.js';
 import Card from '../ui/Card.jsx';
 import Type from '../ui/Type.jsx';
-import { catchCount } from './logWords.js';
 
 const findingOf = (tally, phraseOf) => {
   const [first, second] = leadersOf(tally).map(({ key }) => phraseOf(key));

@@ -1,11 +1,11 @@
+import { joinFacts } from '@grassline/rules/wording';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../config/theme.js';
-import { joinFacts } from '../places/spotWords.js';
+import { catchCount, tripDay, tripHours } from '../../wording/logWords.js';
 import Card from '../ui/Card.jsx';
 import Tag from '../ui/Tag.jsx';
 import Type from '../ui/Type.jsx';
 import Bag from './Bag.jsx';
-import { catchCount, tripDay, tripHours } from './logWords.js';
 
 const SPECIES_SHOWN = 3;
 

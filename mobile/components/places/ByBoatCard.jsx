@@ -1,10 +1,9 @@
-import { countOf, formatFeet, formatMiles } from '@grassline/rules/wording';
+import { countOf, formatFeet, formatMiles, joinFacts } from '@grassline/rules/wording';
+import { describeSource, LAUNCH_KINDS } from '../../wording/accessWords.js';
 import Card from '../ui/Card.jsx';
 import ListRow from '../ui/ListRow.jsx';
 import Tag from '../ui/Tag.jsx';
 import Type from '../ui/Type.jsx';
-import { describeSource, LAUNCH_KINDS } from './accessWords.js';
-import { joinFacts } from './spotWords.js';
 
 /**
  * @param {object} props

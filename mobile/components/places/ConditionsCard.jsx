@@ -1,11 +1,11 @@
 import { mayRunDry, shelterOf } from '@grassline/rules/spots';
 import { formatFeet, formatWind, TIDE_PHASE_NAMES } from '@grassline/rules/wording';
-import { describeAir, describeChance, describeGusts } from '../today/weatherWords.js';
+import { SHELTER_NAMES } from '../../wording/spotWords.js';
+import { describeAir, describeChance, describeGusts } from '../../wording/weatherWords.js';
 import Card from '../ui/Card.jsx';
 import Notice from '../ui/Notice.jsx';
 import Tag from '../ui/Tag.jsx';
 import TileGrid from '../ui/TileGrid.jsx';
-import { SHELTER_NAMES } from './spotWords.js';
 
 const SHELTER_NOTICES = {
   sheltered: { kind: 'success', text: 'Land close upwind keeps the chop down.' },

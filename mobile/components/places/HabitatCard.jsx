@@ -1,8 +1,7 @@
 import { countOf } from '@grassline/rules/wording';
+import { NO_SURVEY } from '../chart/layers.js';
 import Card from '../ui/Card.jsx';
 import ListRow from '../ui/ListRow.jsx';
-
-const NO_SURVEY = 'No survey data in this build';
 
 const surveyed = (amount, year, describe) => {
   if (amount === null) return { detail: NO_SURVEY };

@@ -1,9 +1,9 @@
+import { joinFacts } from '@grassline/rules/wording';
+import { describeSource } from '../../wording/accessWords.js';
 import Card from '../ui/Card.jsx';
 import ListRow from '../ui/ListRow.jsx';
 import Notice from '../ui/Notice.jsx';
 import Type from '../ui/Type.jsx';
-import { describeSource } from './accessWords.js';
-import { joinFacts } from './spotWords.js';
 
 /** Says nothing of an amenity that the source does not record. */
 const describeAmenity = (name, isPresent) =>

@@ -1,8 +1,8 @@
 import { mayRunDry, SPOT_TYPES } from '@grassline/rules/spots';
-import { formatMiles } from '@grassline/rules/wording';
+import { formatMiles, joinFacts } from '@grassline/rules/wording';
+import { accessName, SHELTER_NAMES } from '../../wording/spotWords.js';
 import ListRow from '../ui/ListRow.jsx';
 import ScoreBadge from '../ui/ScoreBadge.jsx';
-import { accessName, joinFacts, SHELTER_NAMES } from './spotWords.js';
 
 /**
  * @param {object} props

@@ -1,6 +1,6 @@
 import { isWithinSeason } from '@grassline/rules/spots';
+import { formatRecordDate } from '../../wording/accessWords.js';
 import Notice from '../ui/Notice.jsx';
-import { formatRecordDate } from './accessWords.js';
 
 const STATE_NAMES = { partly_closed: 'partly closed', doubtful: 'possibly closed' };
 

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { SKY_COLORS } from '../../config/skyColors.js';
 import { SPACE } from '../../config/theme.js';
 import { SchemeContext, useColors } from '../../hooks/useTheme.js';
-import Story from '../today/Story.jsx';
 import Card from '../ui/Card.jsx';
 import ListRow from '../ui/ListRow.jsx';
+import Story from '../ui/Story.jsx';
 import Type from '../ui/Type.jsx';
 import TideCurve from './TideCurve.jsx';
 

@@ -7,10 +7,10 @@ import { SPACE } from '../../config/theme.js';
 import { useSize } from '../../hooks/useSize.js';
 import { themedStyles } from '../../hooks/useTheme.js';
 import { withZone } from '../../services/device/zone.js';
+import { describeTide, describeTurn } from '../../wording/tideWords.js';
 import Type from '../ui/Type.jsx';
 import TideDrawing from './TideDrawing.jsx';
 import { plotTide } from './tidePlot.js';
-import { describeTide, describeTurn } from './tideWords.js';
 import TimeScrubber from './TimeScrubber.jsx';
 
 const DOT_PT = 14;

@@ -2,8 +2,8 @@ import { tideTable } from '@grassline/chart/stations.js';
 import { nextMarker, tideAt } from '@grassline/rules/tides';
 import { DAY_MS } from '@grassline/rules/time';
 import { formatFeet, TIDE_PHASE_NAMES } from '@grassline/rules/wording';
-import { describeDuration, describeTime } from '../today/timeWords.js';
-import { TURN_NAMES } from './tideWords.js';
+import { TURN_NAMES } from '../../wording/tideWords.js';
+import { describeDuration, describeTime } from '../../wording/timeWords.js';
 
 /** A station's water now and its next turn, each as one of KeyFigures' figures. */
 export const tideFigures = (stationId, nowMs) => {

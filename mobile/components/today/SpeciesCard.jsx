@@ -1,14 +1,13 @@
 import { isPeaking, speciesName } from '@grassline/rules/species';
-import { SEASON_NOTICE, STATE_RULES_URL } from '@grassline/rules/wording';
+import { joinFacts, SEASON_NOTICE, STATE_RULES_URL } from '@grassline/rules/wording';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../config/theme.js';
-import { joinFacts } from '../places/spotWords.js';
 import Card from '../ui/Card.jsx';
 import Chip from '../ui/Chip.jsx';
 import ChipRow from '../ui/ChipRow.jsx';
+import Story from '../ui/Story.jsx';
 import Type from '../ui/Type.jsx';
 import WebLink from '../ui/WebLink.jsx';
-import Story from './Story.jsx';
 
 /** @param {{ codes: string[], month: number, story?: string }} props - the species usually biting */
 const SpeciesCard = ({ codes, month, story }) => (

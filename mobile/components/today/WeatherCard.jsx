@@ -1,14 +1,13 @@
-import { formatWind } from '@grassline/rules/wording';
+import { formatWind, joinFacts } from '@grassline/rules/wording';
 import { View } from 'react-native';
 import { RADIUS, SPACE } from '../../config/theme.js';
 import { themedStyles } from '../../hooks/useTheme.js';
-import { joinFacts } from '../places/spotWords.js';
+import { describeAir, describeChance, describeGusts } from '../../wording/weatherWords.js';
 import Card from '../ui/Card.jsx';
 import Icon from '../ui/Icon.jsx';
+import Story from '../ui/Story.jsx';
 import Tag from '../ui/Tag.jsx';
 import Type from '../ui/Type.jsx';
-import Story from './Story.jsx';
-import { describeAir, describeChance, describeGusts } from './weatherWords.js';
 
 /** Points the way that the wind is going. */
 const WindArrow = ({ fromDeg }) => (

@@ -1,14 +1,14 @@
+import { joinFacts } from '@grassline/rules/wording';
 import { View } from 'react-native';
 import { RADIUS, SHADOWS, SPACE } from '../../config/theme.js';
 import { themedStyles } from '../../hooks/useTheme.js';
-import { joinFacts } from '../places/spotWords.js';
+import { describeSpan, spanOf } from '../../wording/timeWords.js';
 import DeepWater from '../ui/DeepWater.jsx';
 import Icon from '../ui/Icon.jsx';
 import Notice from '../ui/Notice.jsx';
 import ScoreBadge from '../ui/ScoreBadge.jsx';
 import Tag from '../ui/Tag.jsx';
 import Type from '../ui/Type.jsx';
-import { describeSpan, spanOf } from './timeWords.js';
 
 const OtherWindow = ({ label, window }) => {
   const styles = useStyles();

@@ -1,4 +1,5 @@
 import { coastTime, formatDate, parseCoastTime } from '@grassline/rules/time';
+import { FIRST_YEAR } from '@grassline/rules/validation';
 import { range } from 'es-toolkit/math/range';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -10,7 +11,6 @@ import KeyGrid from './KeyGrid.jsx';
 import Type from './Type.jsx';
 
 const WEEKDAYS = ['Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat'];
-const FIRST_YEAR = 1950;
 
 const monthHolding = (date) => coastTime(parseCoastTime(date)).startOf('month');
 

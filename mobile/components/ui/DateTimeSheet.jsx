@@ -1,6 +1,6 @@
 import { coastTime, dateOf, formatDate, MINUTE_MS } from '@grassline/rules/time';
 import { useState } from 'react';
-import { describeTime } from '../today/timeWords.js';
+import { describeTime } from '../../wording/timeWords.js';
 import Calendar from './Calendar.jsx';
 import Chip from './Chip.jsx';
 import ChipRow from './ChipRow.jsx';

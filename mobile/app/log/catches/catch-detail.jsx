@@ -3,13 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import MiniChart from '../../../components/chart/MiniChart.jsx';
 import CatchPortrait from '../../../components/log/CatchPortrait.jsx';
-import {
-  describeGear,
-  describeWhen,
-  formatPosition,
-  tripDay,
-  tripHours,
-} from '../../../components/log/logWords.js';
 import ButtonPair from '../../../components/ui/ButtonPair.jsx';
 import Card from '../../../components/ui/Card.jsx';
 import ListRow from '../../../components/ui/ListRow.jsx';
@@ -23,10 +16,17 @@ import { keepCatchDraft } from '../../../store/catchDrafts.js';
 import { selectToday } from '../../../store/lifecycle.js';
 import { selectRecord } from '../../../store/logbook/index.js';
 import { selectPersonalBests } from '../../../store/logViews.js';
+import {
+  describeGear,
+  describeWhen,
+  formatPosition,
+  tripDay,
+  tripHours,
+} from '../../../wording/logWords.js';
 import DeleteButton from '../delete-button.jsx';
 import RecordGate from '../record-gate.jsx';
 import RejectionNotice from '../rejection-notice.jsx';
-import ConditionsCard from './conditions-card.jsx';
+import CatchConditions from './catch-conditions.jsx';
 
 const PlaceCard = ({ fish, spot, navigation }) => (
   <Card title="Where">
@@ -106,7 +106,7 @@ const CatchPage = ({ fish, navigation }) => {
       {fish.photo_problem && (
         <Notice kind="warning" lead="The photo is only on this phone." text={fish.photo_problem} />
       )}
-      <ConditionsCard fish={fish} atlas={atlas} />
+      <CatchConditions fish={fish} atlas={atlas} />
       <PlaceCard fish={fish} spot={atlas.spot(fish.spot_id)} navigation={navigation} />
       <StoryCard fish={fish} today={today} navigation={navigation} />
     </Page>

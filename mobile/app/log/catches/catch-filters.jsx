@@ -3,12 +3,12 @@ import { speciesName } from '@grassline/rules/species';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import FishPlate from '../../../components/art/FishPlate.jsx';
-import { catchCount } from '../../../components/log/logWords.js';
 import SpotSearch from '../../../components/log/SpotSearch.jsx';
 import Chip from '../../../components/ui/Chip.jsx';
 import ChoiceRow from '../../../components/ui/ChoiceRow.jsx';
 import Sheet from '../../../components/ui/Sheet.jsx';
 import { COLUMN, SPACE } from '../../../config/theme.js';
+import { catchCount } from '../../../wording/logWords.js';
 import DateFilter from './date-filter.jsx';
 
 const SpeciesChoices = ({ catches, chosen, onChoose }) => (

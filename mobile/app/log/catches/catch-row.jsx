@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useSelector } from 'react-redux';
 import CatchSummary from '../../../components/log/CatchSummary.jsx';
-import { describeWhen } from '../../../components/log/logWords.js';
 import { usePhotoUri } from '../../../hooks/usePhotoUri.js';
 import { selectToday } from '../../../store/lifecycle.js';
+import { describeWhen } from '../../../wording/logWords.js';
 
 /** A CatchSummary that finds its own thumbnail and leads to the catch's page. */
 const CatchRow = ({ fish, ...rest }) => {

@@ -1,11 +1,11 @@
 import { speciesName } from '@grassline/rules/species';
 import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
-import { describeWhen } from '../../../components/log/logWords.js';
 import Notice from '../../../components/ui/Notice.jsx';
 import { selectCatchDrafts } from '../../../store/catchDrafts.js';
 import { selectToday } from '../../../store/lifecycle.js';
 import { selectOpenTrip, selectRejected } from '../../../store/logViews.js';
+import { describeWhen } from '../../../wording/logWords.js';
 import RejectionNotice from '../rejection-notice.jsx';
 
 const MOST_REJECTIONS = 3;

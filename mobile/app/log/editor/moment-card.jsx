@@ -2,7 +2,6 @@ import { isNearRegion } from '@grassline/rules/geometry';
 import { REGIONS } from '@grassline/rules/regions';
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
-import { formatPosition } from '../../../components/log/logWords.js';
 import MomentField from '../../../components/log/MomentField.jsx';
 import PinPicker from '../../../components/log/PinPicker.jsx';
 import Card from '../../../components/ui/Card.jsx';
@@ -13,6 +12,7 @@ import SelectField from '../../../components/ui/SelectField.jsx';
 import { useSpotsAtHand } from '../../../hooks/useSpotsAtHand.js';
 import { selectToday } from '../../../store/lifecycle.js';
 import { selectRegion } from '../../../store/preferences.js';
+import { formatPosition } from '../../../wording/logWords.js';
 import FormPart from '../form-part.jsx';
 import { placed, positionOf, timed } from './catchValues.js';
 

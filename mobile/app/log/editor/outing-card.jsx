@@ -1,13 +1,13 @@
 import { tripCovering } from '@grassline/rules/logbook';
+import { joinFacts } from '@grassline/rules/wording';
 import { orderBy } from 'es-toolkit/array/orderBy';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { describeGear, tripDay, tripHours } from '../../../components/log/logWords.js';
-import { joinFacts } from '../../../components/places/spotWords.js';
 import Card from '../../../components/ui/Card.jsx';
 import { selectToday } from '../../../store/lifecycle.js';
 import { selectGear, selectTrips } from '../../../store/logbook/index.js';
+import { describeGear, tripDay, tripHours } from '../../../wording/logWords.js';
 import FormPart from '../form-part.jsx';
 import NotesField from '../notes-field.jsx';
 import RecordField from '../record-field.jsx';

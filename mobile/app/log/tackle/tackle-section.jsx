@@ -1,10 +1,8 @@
-import { countOf } from '@grassline/rules/wording';
+import { countOf, joinFacts } from '@grassline/rules/wording';
 import { useNavigation } from '@react-navigation/native';
 import { countBy } from 'es-toolkit/array/countBy';
 import { useSelector } from 'react-redux';
 import TackleArt from '../../../components/art/TackleArt.jsx';
-import { catchCount, describeBoat, describeGear } from '../../../components/log/logWords.js';
-import { joinFacts } from '../../../components/places/spotWords.js';
 import Card from '../../../components/ui/Card.jsx';
 import ListRow from '../../../components/ui/ListRow.jsx';
 import Page from '../../../components/ui/Page.jsx';
@@ -16,6 +14,7 @@ import {
   selectGear,
   selectTrips,
 } from '../../../store/logbook/index.js';
+import { catchCount, describeBoat, describeGear } from '../../../wording/logWords.js';
 import { KINDS } from '../kinds.js';
 import { useAddAction } from '../useAddAction.js';
 

@@ -2,20 +2,12 @@ import { personalBests, tallyOf } from '@grassline/rules/patterns';
 import { speciesName } from '@grassline/rules/species';
 import { SPOT_TYPES } from '@grassline/rules/spots';
 import { dateOf, dayBounds, toIso } from '@grassline/rules/time';
+import { joinFacts } from '@grassline/rules/wording';
 import { useDispatch, useSelector } from 'react-redux';
 import Bag from '../../../components/log/Bag.jsx';
 import FewAtATime from '../../../components/log/FewAtATime.jsx';
-import {
-  catchCount,
-  describeBoat,
-  formatInches,
-  tripDay,
-  tripHours,
-} from '../../../components/log/logWords.js';
 import SampleWeatherTag from '../../../components/log/SampleWeatherTag.jsx';
-import { joinFacts } from '../../../components/places/spotWords.js';
 import TideCurve from '../../../components/tides/TideCurve.jsx';
-import { describeDuration } from '../../../components/today/timeWords.js';
 import ButtonPair from '../../../components/ui/ButtonPair.jsx';
 import Card from '../../../components/ui/Card.jsx';
 import IconButton from '../../../components/ui/IconButton.jsx';
@@ -29,6 +21,14 @@ import Type from '../../../components/ui/Type.jsx';
 import { useAttempt } from '../../../hooks/useAttempt.js';
 import { selectNowMs } from '../../../store/lifecycle.js';
 import { saveRecord } from '../../../store/logbook/index.js';
+import {
+  catchCount,
+  describeBoat,
+  formatInches,
+  tripDay,
+  tripHours,
+} from '../../../wording/logWords.js';
+import { describeDuration } from '../../../wording/timeWords.js';
 import CatchRow from '../catches/catch-row.jsx';
 import DeleteButton from '../delete-button.jsx';
 import RecordGate from '../record-gate.jsx';

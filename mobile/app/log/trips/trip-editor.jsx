@@ -5,7 +5,6 @@ import { pick } from 'es-toolkit/object/pick';
 import { useDispatch, useSelector } from 'react-redux';
 import FishPlate from '../../../components/art/FishPlate.jsx';
 import FewAtATime from '../../../components/log/FewAtATime.jsx';
-import { describeBoat, describeWhen } from '../../../components/log/logWords.js';
 import MomentField from '../../../components/log/MomentField.jsx';
 import Card from '../../../components/ui/Card.jsx';
 import Chip from '../../../components/ui/Chip.jsx';
@@ -20,6 +19,7 @@ import {
   selectCatches,
   selectTrips,
 } from '../../../store/logbook/index.js';
+import { describeBoat, describeWhen } from '../../../wording/logWords.js';
 import FormPart from '../form-part.jsx';
 import NotesField from '../notes-field.jsx';
 import RecordField from '../record-field.jsx';

@@ -2,14 +2,12 @@ import { tideTable } from '@grassline/chart/stations.js';
 import { distanceM } from '@grassline/rules/geometry';
 import { tallyOf } from '@grassline/rules/patterns';
 import { REGIONS } from '@grassline/rules/regions';
-import { SPOT_TYPES } from '@grassline/rules/spots';
 import { sortBy } from 'es-toolkit/array/sortBy';
 import { uniq } from 'es-toolkit/array/uniq';
 import { xor } from 'es-toolkit/array/xor';
 import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import SpotSearch from '../../../components/log/SpotSearch.jsx';
-import { joinFacts } from '../../../components/places/spotWords.js';
 import Card from '../../../components/ui/Card.jsx';
 import IconButton from '../../../components/ui/IconButton.jsx';
 import ListRow from '../../../components/ui/ListRow.jsx';
@@ -20,6 +18,7 @@ import Type from '../../../components/ui/Type.jsx';
 import { useSpotsAtHand } from '../../../hooks/useSpotsAtHand.js';
 import { selectCatches, selectHomeSpotIds } from '../../../store/logbook/index.js';
 import { selectRegion } from '../../../store/preferences.js';
+import { describeSpot } from '../../../wording/spotWords.js';
 import FormPart from '../form-part.jsx';
 
 /** Home waters come first, then spots that have given up fish, then the nearest to those. */
@@ -41,7 +40,7 @@ const Choices = ({ atlas, chosenIds, onToggle }) => {
       spots={spots}
       rowOf={(spot) => ({
         role: 'checkbox',
-        detail: joinFacts([SPOT_TYPES[spot.type].name, REGIONS[spot.region].name]),
+        detail: describeSpot(spot),
         isChosen: chosenIds.includes(spot.id),
         onPress: () => onToggle(spot.id),
       })}

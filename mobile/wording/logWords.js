@@ -1,7 +1,7 @@
 import { dateOf, formatClock, formatRelativeDate } from '@grassline/rules/time';
 import { GEAR_KINDS } from '@grassline/rules/validation';
 import { countOf, roundTo } from '@grassline/rules/wording';
-import { withZone } from '../../services/device/zone.js';
+import { withZone } from '../services/device/zone.js';
 
 export const TIDE_ICONS = { rising: 'arrow-up', falling: 'arrow-down', slack: 'swap-vertical' };
 

@@ -33,7 +33,7 @@ const Retry = ({ catchId }) => {
 };
 
 /** A catch's moment on that day's tide curve, with the wind and the moon. */
-const ConditionsCard = ({ fish, atlas }) => {
+const CatchConditions = ({ fish, atlas }) => {
   const atMs = Date.parse(fish.caught_at);
   const stationId = stationOfCatch(fish, { atlas, tideTable });
   return (
@@ -59,4 +59,4 @@ const ConditionsCard = ({ fish, atlas }) => {
   );
 };
 
-export default ConditionsCard;
+export default CatchConditions;

@@ -1,4 +1,4 @@
-import Type from '../ui/Type.jsx';
+import Type from './Type.jsx';
 
 const SPACE_BEFORE_UNIT = /(\d) (ft|mph|AM|PM)\b/g;
 

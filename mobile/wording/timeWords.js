@@ -1,5 +1,6 @@
 import {
   addDays,
+  dateOf,
   DAY_MS,
   formatClock,
   formatDate,
@@ -8,7 +9,7 @@ import {
   MINUTE_MS,
 } from '@grassline/rules/time';
 import { countOf } from '@grassline/rules/wording';
-import { withZone } from '../../services/device/zone.js';
+import { withZone } from '../services/device/zone.js';
 
 /** The instants of anything that the server sent with a `start` and an `end`. */
 export const spanOf = ({ start, end }) => ({ startMs: Date.parse(start), endMs: Date.parse(end) });
@@ -18,6 +19,9 @@ export const describeSpan = ({ startMs, endMs }) => withZone(formatSpan(startMs,
 
 /** `7:05 AM`, with `ET` when the phone is elsewhere. */
 export const describeTime = (atMs) => withZone(formatClock(atMs), atMs);
+
+/** `Jan 9, 2027`, for an ISO time. */
+export const describeDate = (time) => formatDate(dateOf(Date.parse(time)), 'withYear');
 
 /** A day as it ends a phrase: `today`, `tomorrow` or `Saturday`. */
 export const describeDay = (date, today) =>

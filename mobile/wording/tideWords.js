@@ -1,5 +1,5 @@
 import { formatFeet, TIDE_PHASE_NAMES } from '@grassline/rules/wording';
-import { describeTime } from '../today/timeWords.js';
+import { describeTime } from './timeWords.js';
 
 export const TURN_NAMES = { high: 'High', low: 'Low' };
 

@@ -1,6 +1,6 @@
 import { ActivityIndicator } from 'react-native';
 import { useColors } from '../../hooks/useTheme.js';
-import ListRow from '../ui/ListRow.jsx';
+import ListRow from './ListRow.jsx';
 
 /** A ListRow that starts something slow, and spins while `isBusy`. */
 const TaskRow = ({ isBusy, ...row }) => {

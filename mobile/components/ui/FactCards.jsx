@@ -1,5 +1,5 @@
-import Card from '../ui/Card.jsx';
-import ListRow from '../ui/ListRow.jsx';
+import Card from './Card.jsx';
+import ListRow from './ListRow.jsx';
 
 /** @param {{ groups: Record<string, object[]> }} props - ListRow props, under each card's title */
 const FactCards = ({ groups }) =>
