@@ -3,20 +3,18 @@
  * them. A point is `{ x, y }` in metres east and south of the chart's north-west corner, and a box
  * is `[left, top, right, bottom]`.
  */
-const WEST_DEG = -84;
-const NORTH_DEG = 28.3;
+import { EXTENT, M_PER_DEG_LAT, M_PER_DEG_LON } from './extent.js';
 
-// True at 27° N. At the two ends of this coast, east-west lengths are off by 1.3%.
-const M_PER_DEG_LON = 99_250;
-const M_PER_DEG_LAT = 110_800;
+// Well out in the Gulf, so that offshore reefs and the water around them are on the plane.
+const WEST_DEG = -84;
 
 export const project = ({ lat, lon }) => ({
   x: (lon - WEST_DEG) * M_PER_DEG_LON,
-  y: (NORTH_DEG - lat) * M_PER_DEG_LAT,
+  y: (EXTENT.north - lat) * M_PER_DEG_LAT,
 });
 
 export const unproject = ({ x, y }) => ({
-  lat: NORTH_DEG - y / M_PER_DEG_LAT,
+  lat: EXTENT.north - y / M_PER_DEG_LAT,
   lon: WEST_DEG + x / M_PER_DEG_LON,
 });
 
@@ -27,7 +25,7 @@ export const projectBounds = ([west, south, east, north]) => {
 };
 
 /** Where the coastline ends on three sides; the fourth is open Gulf. */
-export const CHARTED_BOX = projectBounds([WEST_DEG, 25.75, -81.3, NORTH_DEG]);
+export const CHARTED_BOX = projectBounds([WEST_DEG, EXTENT.south, EXTENT.east, EXTENT.north]);
 
 /** Coarsest first. Each serves from `fromMPerPt` outwards, and is then true to under a point. */
 export const DETAIL_LEVELS = [

@@ -1,7 +1,9 @@
 // npm run species:check -- <folder>
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
+import { typedPath } from '@grassline/chart/steps/command.js';
 import { formatConfidence, isConfident } from '@grassline/rules/identification';
+import { meanBy, uniq } from 'es-toolkit';
 import { createLog } from '../config/log.js';
 import { SetupError } from '../config/settings.js';
 import { keepInferenceProcess } from '../providers/species/inferenceProcess.js';
@@ -31,8 +33,8 @@ const verdictOn = (result) => {
 const summaryOf = (results) => {
   const ours = results.filter(({ species }) => species !== null);
   const others = results.filter(({ species }) => species === null);
-  const otherGroups = [...new Set(others.map(({ group }) => group))];
-  const totalMs = results.reduce((sum, { tookMs }) => sum + tookMs, 0);
+  const otherGroups = uniq(others.map(({ group }) => group));
+  const meanMs = meanBy(results, ({ tookMs }) => tookMs);
   return [
     '',
     'Photos of our species',
@@ -43,7 +45,7 @@ const summaryOf = (results) => {
     `Photos of anything else (${otherGroups.join(', ') || 'no such folder'})`,
     `  Not sure: ${share(others, isUnsure)}`,
     `  Confident mistakes: ${share(others, isConfidentMistake)}`,
-    `Seconds a photo: ${(totalMs / results.length / 1000).toFixed(2)}`,
+    `Seconds a photo: ${(meanMs / 1000).toFixed(2)}`,
   ].join('\n');
 };
 
@@ -62,8 +64,7 @@ const identifyAll = async (inference, folder, photos) => {
 
 await runSpeciesCommand(async (folders, modelFolder) => {
   if (folders.length !== 1) throw new SetupError('Usage: npm run species:check -- <folder>');
-  // npm runs commands from the project's root, and notes where it was called from.
-  const folder = path.resolve(process.env.INIT_CWD ?? '', folders[0]);
+  const folder = typedPath(folders[0]);
   const photos = await findLabelledPhotos(folder);
   if (!holdsModel(modelFolder)) {
     throw new SetupError(`${modelFolder} holds no model. Run npm run species:download first.`);

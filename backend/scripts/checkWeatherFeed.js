@@ -7,6 +7,7 @@ import { existsSync, readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import path from 'node:path';
 import { after, test } from 'node:test';
+import { typedPath } from '@grassline/chart/steps/command.js';
 import { advisoriesInEffect } from '@grassline/rules/advisories';
 import { WEATHER_FIELDS } from '@grassline/rules/forecast';
 import { MINUTE_MS, toIso } from '@grassline/rules/time';
@@ -14,7 +15,7 @@ import { createWeatherFeed } from '../providers/weather/index.js';
 
 const NOW_MS = Date.parse('2027-01-13T12:00Z');
 
-const given = process.argv[2] ?? '';
+const given = typedPath(process.argv[2] ?? '');
 const folder = [given, path.join(given, 'weather')].find((each) =>
   existsSync(path.join(each, 'alerts-empty.json')),
 );

@@ -1,23 +1,18 @@
-import { METERS_PER_MILE, createSpotFinder, distanceM } from '@grassline/rules/geometry';
-import { REGIONS, REGION_CODES, regionAt } from '@grassline/rules/regions';
+import { createSpotFinder, distanceM, METERS_PER_MILE } from '@grassline/rules/geometry';
+import { REGION_CODES, regionAt, REGIONS } from '@grassline/rules/regions';
 import { SPECIES } from '@grassline/rules/species';
-import { SPOT_TYPES, isRecommended, shelterOf } from '@grassline/rules/spots';
+import { isRecommended, shelterOf, SPOT_TYPES } from '@grassline/rules/spots';
 import { atlas } from '../atlas.js';
 import closedWaters from '../snapshot/closed-waters.json' with { type: 'json' };
 import launches from '../snapshot/launches.json' with { type: 'json' };
 import reefs from '../snapshot/reefs.json' with { type: 'json' };
 import stations from '../sources/stations.json' with { type: 'json' };
-import { byId, readGazetteer } from '../steps/gazetteer/tables.js';
-import { indexBoxes, readIslands } from '../steps/water/sea.js';
-import {
-  around,
-  boxOf,
-  grow,
-  overlap,
-  toPoint,
-  toPosition,
-  toShape,
-} from '../steps/water/shapes.js';
+import { byId } from '../steps/gazetteer/rows.js';
+import { readGazetteer } from '../steps/gazetteer/tables.js';
+import { toPoint, toPosition } from '../steps/water/points.js';
+import { readIslands } from '../steps/water/sea.js';
+import { around, boxOf, grow, overlap, toShape } from '../steps/water/shapes.js';
+import { indexShapes } from '../steps/water/spatialIndex.js';
 
 const { spots, features } = atlas;
 const [stationsById, launchesById] = [stations, launches].map(byId);
@@ -97,7 +92,7 @@ describe('boundaries and names', () => {
 
   test.each(Object.keys(SPOT_TYPES))('no %s overlaps another', (type) => {
     const shapes = features.filter(({ properties }) => properties.type === type).map(shapeOf);
-    const index = indexBoxes(shapes.map((shape) => boxOf(shape)));
+    const index = indexShapes(shapes);
     const shared = shapes.flatMap((shape, i) =>
       overlap(
         shape,

@@ -4,7 +4,13 @@ import { join } from 'node:path';
 
 const CHART_FOLDER = join(import.meta.dirname, '..');
 const GENERATED_FOLDER = join(CHART_FOLDER, 'generated');
-const COMMON_INPUTS = ['drawing.js', 'steps/tiles', 'steps/water', 'sources/land.geojson'];
+const COMMON_INPUTS = [
+  'drawing.js',
+  'extent.js',
+  'steps/tiles',
+  'steps/water',
+  'sources/land.geojson',
+];
 
 // Each is imported only when it has to run, so that a chart that is up to date costs no time.
 const STEPS = [

@@ -3,6 +3,7 @@ import { minBy } from 'es-toolkit/array/minBy';
 import { REGIONS } from '../regions/index.js';
 
 export const METERS_PER_MILE = 1609.344;
+export const METERS_PER_NAUTICAL_MILE = 1852;
 const REGION_MARGIN_M = 20 * METERS_PER_MILE;
 
 export const rulerAt = (lat) => new CheapRuler(lat, 'meters');

@@ -7,6 +7,7 @@ const ENTRY = fileURLToPath(new URL('inference.js', import.meta.url));
 const LOAD_LIMIT_MS = 5 * 60_000;
 const STUCK_AFTER_MS = 20_000;
 const RELOAD_AFTER_MS = 60_000;
+const LAST_WORDS_CHARACTERS = 2000;
 
 const startChild = (folder) => {
   const child = fork(ENTRY, [folder], {
@@ -18,7 +19,7 @@ const startChild = (folder) => {
 
   let lastWords = '';
   child.stderr.setEncoding('utf8').on('data', (text) => {
-    lastWords = (lastWords + text).slice(-2000);
+    lastWords = (lastWords + text).slice(-LAST_WORDS_CHARACTERS);
   });
   // A failed start or send is followed by "close", which is where it is dealt with.
   child.on('error', kill);

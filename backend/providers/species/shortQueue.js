@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import createError from 'http-errors';
 import pLimit from 'p-limit';
 
@@ -25,7 +26,7 @@ export const createShortQueue = () => {
   return async (task) => {
     const ahead = inTurn.activeCount + inTurn.pendingCount;
     // An empty queue always takes a task, or one slow run would close it for good.
-    const room = Math.max(1, Math.min(MOST_IN_LINE, Math.floor(ANSWER_LIMIT_MS / usualMs)));
+    const room = clamp(Math.floor(ANSWER_LIMIT_MS / usualMs), 1, MOST_IN_LINE);
     if (ahead >= room) {
       throw createError(503, 'Photo ID is busy right now.', {
         headers: { 'Retry-After': String(Math.ceil((ahead * usualMs) / 1000)) },

@@ -1,4 +1,5 @@
 import { toIso } from '@grassline/rules/time';
+import { roundTo } from '@grassline/rules/wording';
 import { readAlerts } from './alerts.js';
 import { createFeedClient } from './client.js';
 import { readGrid, readGridPath } from './grid.js';
@@ -18,7 +19,7 @@ export const createWeatherFeed = ({ settings, clock }) => {
     close,
 
     gridPathAt: async ({ lat, lon }) =>
-      readGridPath(await bodyOf(`/points/${Number(lat.toFixed(4))},${Number(lon.toFixed(4))}`)),
+      readGridPath(await bodyOf(`/points/${roundTo(lat, 4)},${roundTo(lon, 4)}`)),
 
     grid: async (gridPath) => readGrid(await bodyOf(gridPath)),
 

@@ -1,7 +1,5 @@
-import { METERS_PER_MILE } from '@grassline/rules/geometry';
+import { METERS_PER_MILE, METERS_PER_NAUTICAL_MILE } from '@grassline/rules/geometry';
 import { roundTo } from '@grassline/rules/wording';
-
-const METERS_PER_NAUTICAL_MILE = 1852;
 
 /** A missing value or a unit that we don't know gives null: a guess would be scored as fact. */
 const converter = (decimals, byUnit) => (value, unitCode) => {

@@ -1,22 +1,13 @@
 import { greatest, sum } from 'd3-array';
 import polylabel from 'polylabel';
 import { centreOf } from '../water/grid.js';
-import { indexBoxes } from '../water/sea.js';
-import {
-  areaM2,
-  around,
-  boxOf,
-  overlap,
-  piecesOf,
-  subtract,
-  toCoordinates,
-  toGeometry,
-  toPoint,
-} from '../water/shapes.js';
+import { toCoordinates, toPoint } from '../water/points.js';
+import { areaM2, around, boxOf, overlap, piecesOf, subtract, toGeometry } from '../water/shapes.js';
+import { indexShapes } from '../water/spatialIndex.js';
 import { snap } from './board.js';
 import { fetchAround } from './exposure.js';
 
-const POLE_PRECISION = 2;
+const POLE_PRECISION_UNITS = 2;
 const NEAR_POSITION_M = 300;
 const ROOMY_SHARE = 0.7;
 
@@ -25,7 +16,7 @@ const PIER_SNAP_M = 200;
 
 const poleOf = (shape) => {
   const rings = piecesOf(shape)[0]?.map((ring) => ring.map(({ x, y }) => [x, y]));
-  return rings && polylabel(rings, POLE_PRECISION);
+  return rings && polylabel(rings, POLE_PRECISION_UNITS);
 };
 
 /** The roomiest water in a shape. A strip is as roomy all along, so its own position decides. */
@@ -45,7 +36,7 @@ const anchorIn = (shape, place) => {
 export const anchorShapes = (shapesByPlace) => {
   const shapes = [...shapesByPlace.values()];
   const areasM2 = shapes.map(areaM2);
-  const index = indexBoxes(shapes.map((shape) => boxOf(shape)));
+  const index = indexShapes(shapes);
   return [...shapesByPlace].map(([place, shape], i) => {
     const smaller = index.search(...boxOf(shape), (other) => areasM2[other] < areasM2[i]);
     const own = subtract(

@@ -1,20 +1,21 @@
+import { blur2, extent } from 'd3-array';
 import { contours } from 'd3-contour';
-import { blur2 } from 'd3-array';
-import { Refusal } from '../gazetteer/refusal.js';
+import { Refusal } from '../refusal.js';
 import {
   CELL_COUNT,
-  COLUMNS,
   cellAt,
   columnOf,
+  COLUMNS,
   gridPoint,
   nearestCell,
   paint,
   rowOf,
 } from '../water/grid.js';
+import { toPoint } from '../water/points.js';
 import {
   areaM2,
-  boxOf,
   boxesMeet,
+  boxOf,
   grow,
   merge,
   overlap,
@@ -22,7 +23,6 @@ import {
   piecesOf,
   subtract,
   thinLine,
-  toPoint,
 } from '../water/shapes.js';
 
 // A named point can lie this far from the water that it names.
@@ -32,6 +32,10 @@ const LEAST_AREA_M2 = 4000;
 const LEAST_HOLE_M2 = 120_000;
 const LEAST_WIDTH_M = 20;
 const LEAST_SHARE_OF_LARGEST = 0.15;
+const NEIGHBOURHOOD_M = 500;
+
+// Far from any free water, a share would otherwise be nothing divided by nothing.
+const LEAST_VOTES = 0.02;
 
 /** The cell closest to a place that `suits`, or a refusal saying `what` is missing. */
 export const snap = (place, what, suits, withinM = SNAP_M) => {
@@ -55,14 +59,10 @@ export const withoutScraps = (shape) => {
   return pieces.flat();
 };
 
-const windowAround = (cells, margin) => {
-  let [west, south, east, north] = [Infinity, Infinity, 0, 0];
-  for (const cell of cells) {
-    west = Math.min(west, columnOf(cell) - margin);
-    east = Math.max(east, columnOf(cell) + margin);
-    south = Math.min(south, rowOf(cell) - margin);
-    north = Math.max(north, rowOf(cell) + margin);
-  }
+const windowAround = (cells, marginCells) => {
+  const widened = ([first, last]) => [first - marginCells, last + marginCells];
+  const [west, east] = widened(extent(cells, columnOf));
+  const [south, north] = widened(extent(cells, rowOf));
   return { west, south, width: east - west + 1, height: north - south + 1 };
 };
 
@@ -79,7 +79,7 @@ const trace = (cells, blurCells, isFree) => {
     (isOwn, i) => isOwn || isFree((south + Math.floor(i / width)) * COLUMNS + west + (i % width)),
   );
   [own, free].forEach((data) => blur2({ data, width, height }, blurCells));
-  const share = own.map((votes, i) => votes / Math.max(free[i], 0.02));
+  const share = own.map((votes, i) => votes / Math.max(free[i], LEAST_VOTES));
   const rings = contours().size([width, height]).contour(share, 0.5).coordinates.flat();
   const toRing = (ring) => ring.map(([column, row]) => gridPoint(west + column, south + row));
   const outline = merge([
@@ -95,7 +95,7 @@ export const createBoard = (sea) => {
   const isFree = (cell) => sea.isWater(cell) && takenCells[cell] === 0;
   const freePartOf = (shape) => {
     if (shape.length === 0) return shape;
-    const box = boxOf(shape, 500);
+    const box = boxOf(shape, NEIGHBOURHOOD_M);
     const neighbours = taken.filter((other) => boxesMeet(box, other.box));
     return subtract(shape, [...sea.landIn(box), ...neighbours.flatMap((other) => other.shape)]);
   };

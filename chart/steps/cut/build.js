@@ -1,8 +1,9 @@
 // npm run chart:build [-- --check]
 import { readFileSync, writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
-import { Refusal, runCommand } from '../gazetteer/refusal.js';
+import { runCommand } from '../command.js';
 import { readGazetteer } from '../gazetteer/tables.js';
+import { Refusal } from '../refusal.js';
 import { loadSea } from '../water/sea.js';
 import { buildSnapshot } from './snapshot.js';
 

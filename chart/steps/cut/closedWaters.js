@@ -1,14 +1,8 @@
 import { regionAt } from '@grassline/rules/regions';
-import { Refusal, unlessRefused } from '../gazetteer/refusal.js';
-import {
-  alongside,
-  areaM2,
-  around,
-  merge,
-  piecesOf,
-  toGeometry,
-  toPoint,
-} from '../water/shapes.js';
+import { describeRow } from '../gazetteer/rows.js';
+import { Refusal, unlessRefused } from '../refusal.js';
+import { pointGeometry, toPoint } from '../water/points.js';
+import { alongside, areaM2, around, merge, piecesOf, toGeometry } from '../water/shapes.js';
 import { createBoard } from './board.js';
 import { cutBay, withPockets } from './enclosed.js';
 import { smallIslandAt } from './strips.js';
@@ -50,11 +44,9 @@ const outlineOf = (board, water) => {
 /** The outline of each closed water that has one. */
 export const cutClosedWaters = (sea, closedWaters) => {
   const board = createBoard(sea);
-  const refuse =
-    ({ id, name }) =>
-    (why) => {
-      throw new Refusal(`Cannot cut ${name} (${id}): ${why}`);
-    };
+  const refuse = (water) => (why) => {
+    throw new Refusal(`Cannot cut ${describeRow(water)}: ${why}`);
+  };
   return new Map(
     closedWaters
       .filter(({ shape }) => shape !== 'point')
@@ -90,6 +82,6 @@ export const closedWaterFeature = (water, outline) => {
   return {
     type: 'Feature',
     properties: { id, name, region: regionAt(water), rule, summary, season, citation, lat, lon },
-    geometry: outline ? toGeometry(outline) : { type: 'Point', coordinates: [lon, lat] },
+    geometry: outline ? toGeometry(outline) : pointGeometry(water),
   };
 };

@@ -1,10 +1,10 @@
 import { METERS_PER_MILE } from '@grassline/rules/geometry';
-import stations from '../../sources/stations.json' with { type: 'json' };
 import { regionAt } from '@grassline/rules/regions';
-import { Refusal } from '../gazetteer/refusal.js';
-import { byId } from '../gazetteer/tables.js';
+import stations from '../../sources/stations.json' with { type: 'json' };
+import { byId } from '../gazetteer/rows.js';
+import { Refusal } from '../refusal.js';
+import { toPoint, toPosition } from '../water/points.js';
 import { createRoutes } from '../water/routes.js';
-import { toPoint, toPosition } from '../water/shapes.js';
 import { cautionFor } from './closedWaters.js';
 import { facesGulf, fetchAround } from './exposure.js';
 import { speciesOf } from './species.js';

@@ -1,5 +1,5 @@
 import { centreOf, spread } from '../water/grid.js';
-import { bearingDeg, gapM, toPoint } from '../water/shapes.js';
+import { bearingDeg, gapM, toPoint } from '../water/points.js';
 import { snap, withoutArms, withoutScraps } from './board.js';
 
 const SLIVER_M = 50;

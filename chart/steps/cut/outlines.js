@@ -1,12 +1,13 @@
 import { SHAPE_FIGURES } from '../gazetteer/columns.js';
-import { Refusal, unlessRefused } from '../gazetteer/refusal.js';
-import { isBlank } from '../gazetteer/tables.js';
-import { alongside, around, toPoint } from '../water/shapes.js';
+import { isBlank } from '../gazetteer/rows.js';
+import { Refusal, unlessRefused } from '../refusal.js';
+import { toPoint } from '../water/points.js';
+import { alongside, around } from '../water/shapes.js';
 import { anchorShapes, anchorStructure } from './anchors.js';
 import { createBoard, withoutScraps } from './board.js';
 import { isAlwaysClosed } from './closedWaters.js';
 import { cutBay, cutPass } from './enclosed.js';
-import { OPEN_FLAT_SHAPES, cutFlat, flatSeed, shareFlats } from './flats.js';
+import { cutFlat, flatSeed, OPEN_FLAT_SHAPES, shareFlats } from './flats.js';
 import { cutStrip, shareStrips, stripSeeds } from './strips.js';
 
 const withItsFigures = (place) => {

@@ -1,6 +1,7 @@
-import { ticks } from 'd3-array';
 import { rulerAt } from '@grassline/rules/geometry';
-import { boxOf, boxesMeet, fromCoordinates } from '../water/shapes.js';
+import { ticks } from 'd3-array';
+import { fromCoordinates } from '../water/points.js';
+import { boxesMeet, boxOf } from '../water/shapes.js';
 
 const SIZE_PX = 1400;
 const LETTER_PX = 6.2;
@@ -17,9 +18,10 @@ const COLOURS = {
 };
 const ON_FOOT_COLOUR = '#e6209b';
 
-const NESTING = { Point: -2, LineString: -1, MultiLineString: 0, Polygon: 0, MultiPolygon: 1 };
+/** How many lists deep each kind of GeoJSON geometry holds its positions. */
+const NESTING = { Point: 0, LineString: 1, MultiLineString: 2, Polygon: 2, MultiPolygon: 3 };
 
-const linesOf = ({ type, coordinates }) => [[coordinates]].flat(NESTING[type] + 2);
+const linesOf = ({ type, coordinates }) => [[coordinates]].flat(NESTING[type]);
 
 export const withBoxes = (features) =>
   features.map((feature) => ({

@@ -2,10 +2,10 @@
 import { mkdirSync, readFileSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
-import { groups } from 'd3-array';
-import sharp from 'sharp';
 import { REGION_CODES } from '@grassline/rules/regions';
-import { Refusal, runCommand } from '../gazetteer/refusal.js';
+import sharp from 'sharp';
+import { runCommand, typedPath } from '../command.js';
+import { Refusal } from '../refusal.js';
 import { drawSheet, withBoxes } from './sheetDrawing.js';
 
 const SHEET_DEG = 0.125;
@@ -18,10 +18,8 @@ const readChart = (path) => readFeatures(new URL(`../../${path}`, import.meta.ur
 const sheetMiddle = (degrees) => ((Math.floor(degrees / SHEET_DEG) + 0.5) * SHEET_DEG).toFixed(3);
 
 /** The middle of every sheet that has a spot on it, as `lat,lon`. */
-const coverageOf = (spots) =>
-  groups(spots, ({ properties: { lat, lon } }) => `${sheetMiddle(lat)},${sheetMiddle(lon)}`).map(
-    ([middle]) => middle,
-  );
+const sheetsCovering = (spots) =>
+  new Set(spots.map(({ properties: { lat, lon } }) => `${sheetMiddle(lat)},${sheetMiddle(lon)}`));
 
 await runCommand(async () => {
   const { values } = parseArgs({
@@ -35,11 +33,11 @@ await runCommand(async () => {
     land: readChart('sources/land.geojson'),
     closed: readChart('snapshot/closed-waters.json'),
     spots: REGION_CODES.flatMap((region) => readChart(`snapshot/spots/${region}.json`)),
-    under: values.under.flatMap(readFeatures),
+    under: values.under.map(typedPath).flatMap(readFeatures),
   };
 
   mkdirSync(FOLDER, { recursive: true });
-  for (const middle of values.at ?? coverageOf(layers.spots)) {
+  for (const middle of values.at ?? sheetsCovering(layers.spots)) {
     const [lat, lon] = middle.split(',').map(Number);
     const widthM = 1000 * Number(values.km);
     if (!(lat && lon && widthM > 0)) throw new Refusal('Write a sheet as --at 27.61,-82.73 --km 6');

@@ -1,6 +1,6 @@
 import { REGION_CODES, regionAt } from '@grassline/rules/regions';
-import { Refusal, unlessRefused } from '../gazetteer/refusal.js';
-import { byId } from '../gazetteer/tables.js';
+import { byId, describeRow, regionalNameOf } from '../gazetteer/rows.js';
+import { Refusal, unlessRefused } from '../refusal.js';
 import { closedWaterFeature, cutClosedWaters } from './closedWaters.js';
 import { createDescriber } from './describe.js';
 import { createCutter } from './outlines.js';
@@ -15,7 +15,7 @@ const namingFaults = ({ places, leftOut }) => {
   const retired = byId(leftOut);
   const names = new Set();
   return places.flatMap((place) => {
-    const name = `${regionAt(place)} ${place.name.toLowerCase()}`;
+    const name = regionalNameOf(place);
     const isRepeat = names.has(name);
     names.add(name);
     if (retired.has(place.id)) return [[place, 'Its id is in left-out.csv, and is never reused']];
@@ -25,7 +25,7 @@ const namingFaults = ({ places, leftOut }) => {
 
 const refuse = (faults) => {
   if (faults.length === 0) return;
-  throw new Refusal(faults.map(([{ id, name }, why]) => `Cannot cut ${name} (${id}): ${why}`));
+  throw new Refusal(faults.map(([place, why]) => `Cannot cut ${describeRow(place)}: ${why}`));
 };
 
 const cutSpots = (sea, gazetteer, closedOutlines, report) => {

@@ -1,6 +1,7 @@
-import { Refusal } from '../gazetteer/refusal.js';
-import { CELL_M, cellAt, cellsIn, spread } from '../water/grid.js';
-import { grow, perimeterM, toPoint } from '../water/shapes.js';
+import { Refusal } from '../refusal.js';
+import { CELL_M, cellAt, cellsIn, NEXT_CELL_M, spread } from '../water/grid.js';
+import { toPoint } from '../water/points.js';
+import { grow, perimeterM } from '../water/shapes.js';
 import { snap, withoutArms, withoutScraps } from './board.js';
 
 // A stretch follows the shore through water this close to it, so it steps over a canal's mouth.
@@ -8,6 +9,7 @@ const ALONG_SHORE_M = 2.3 * CELL_M;
 const KEY_SNAP_M = 160;
 const LONGEST_KEY_SHORE_M = 15_000;
 const SLIVER_M = 16;
+const BLUR_CELLS = 1;
 
 /** The land that a key's position is on, or just off. */
 export const islandOf = (sea, place) => sea.islandNear(cellAt(toPoint(place)), KEY_SNAP_M);
@@ -30,7 +32,7 @@ export const stripSeeds = (board, place) => {
   const seedAt = (cell) => ({ cell, limitM: place.length_m / 2, owner: place });
   if (place.shape !== 'key') return [seedAt(snap(place, 'free shore', isOwnShore))];
 
-  return cellsIn(grow(smallIslandAt(board.sea, place), 1.5 * CELL_M))
+  return cellsIn(grow(smallIslandAt(board.sea, place), NEXT_CELL_M))
     .filter(isOwnShore)
     .map(seedAt);
 };
@@ -61,4 +63,4 @@ export const shareStrips = (board, seeds) => {
 };
 
 export const cutStrip = (board, cells) =>
-  withoutScraps(withoutArms(board.outlineOf(cells, 1), SLIVER_M));
+  withoutScraps(withoutArms(board.outlineOf(cells, BLUR_CELLS), SLIVER_M));

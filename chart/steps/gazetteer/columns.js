@@ -1,5 +1,6 @@
-import { z } from 'zod';
 import { SPOT_TYPES } from '@grassline/rules/spots';
+import { z } from 'zod';
+import { EXTENT } from '../../extent.js';
 
 const words = (cell) => cell.split(/\s+/).filter(Boolean);
 
@@ -16,8 +17,8 @@ const listOf = (type, decode = String) =>
     encode: (values) => values.join(' '),
   });
 
-const LAT = z.number().min(25.75).max(28.3);
-const LON = z.number().min(-83.1).max(-81.3);
+const LAT = z.number().min(EXTENT.south).max(EXTENT.north);
+const LON = z.number().min(EXTENT.west).max(EXTENT.east);
 const ANSWERS = { yes: true, no: false };
 
 const id = cellOf(z.string().regex(/^[a-z0-9-]+$/));

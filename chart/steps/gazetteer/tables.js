@@ -4,14 +4,11 @@ import { fileURLToPath } from 'node:url';
 import { parse } from 'csv-parse/sync';
 import { stringify } from 'csv-stringify/sync';
 import { z } from 'zod';
-import { Refusal } from './refusal.js';
+import { Refusal } from '../refusal.js';
 import { TABLES } from './columns.js';
+import { isBlank } from './rows.js';
 
 const GAZETTEER_FOLDER = fileURLToPath(new URL('../../sources/gazetteer', import.meta.url));
-
-export const isBlank = (value) => value === null || value === undefined || value.length === 0;
-
-export const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
 
 export const readCsv = (file) => {
   const text = readFileSync(file);

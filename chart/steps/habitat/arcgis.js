@@ -1,5 +1,5 @@
-import { Refusal } from '../gazetteer/refusal.js';
-import { UNITS_PER_DEGREE } from '../water/shapes.js';
+import { Refusal } from '../refusal.js';
+import { UNITS_PER_DEGREE } from '../water/points.js';
 import { COAST_BOX } from './records.js';
 
 const PAGE_SIZE = 1000;

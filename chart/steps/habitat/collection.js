@@ -1,6 +1,7 @@
-import { extent, mean } from 'd3-array';
 import { REGION_CODES } from '@grassline/rules/regions';
+import { extent, mean } from 'd3-array';
 import { atlas } from '../../atlas.js';
+import { pointGeometry } from '../water/points.js';
 
 /**
  * @typedef {object} HabitatLayer - a GeoJSON FeatureCollection that also says where it comes from
@@ -15,8 +16,6 @@ const WHOLLY_SURVEYED_SHARE = 0.9;
 
 /** A survey gives only its year, which is written as that year's first day. */
 export const surveyDate = (year) => year && `${year}-01-01`;
-
-export const pointAt = ({ lat, lon }) => ({ type: 'Point', coordinates: [lon, lat] });
 
 /** How far the surveys reach, judged by the inshore spots of each region that they cover. */
 export const coverageOf = (isSurveyed) => {
@@ -62,6 +61,6 @@ export const toReefLayer = (origin, sites) =>
       name: site.name,
       depth_ft: site.depth_ft ?? null,
       last_deployed_year: site.last_deployed_year ?? null,
-      geometry: pointAt(site),
+      geometry: pointGeometry(site),
     })),
   );

@@ -1,6 +1,7 @@
 import { atlas } from '../../atlas.js';
 import reefs from '../../snapshot/reefs.json' with { type: 'json' };
-import { coverageOf, pointAt, surveyDate, toLayer, toReefLayer } from './collection.js';
+import { pointGeometry } from '../water/points.js';
+import { coverageOf, surveyDate, toLayer, toReefLayer } from './collection.js';
 
 const LEAST_GRASS_PCT = 15;
 const CONTINUOUS_GRASS_PCT = 60;
@@ -29,7 +30,7 @@ const oyster = () =>
         id: `oyster-${spot.id}`,
         source_updated: surveyDate(spot.oyster_year),
         acres: spot.oyster_acres,
-        geometry: pointAt(spot),
+        geometry: pointGeometry(spot),
       })),
   );
 

@@ -1,11 +1,11 @@
-import { groups, sum } from 'd3-array';
 import { countOf, formatYears } from '@grassline/rules/wording';
-import { Refusal } from '../gazetteer/refusal.js';
+import { groups, sum } from 'd3-array';
+import { Refusal } from '../refusal.js';
 import { toShape } from '../water/shapes.js';
 import { writeImported } from './imported.js';
 import { recordsOf } from './records.js';
 import { readFolder, readServices } from './sources.js';
-import { SURVEY_LAYERS, acresOf, shapeOf } from './surveyLayers.js';
+import { acresOf, shapeOf, SURVEY_LAYERS } from './surveyLayers.js';
 
 const wholeAcres = (acres) => countOf(Math.round(acres), 'acre');
 

@@ -1,8 +1,9 @@
 import { group, max } from 'd3-array';
 import { z } from 'zod';
-import { Refusal } from '../gazetteer/refusal.js';
-import { COLUMNS, ROWS, gridPoint } from '../water/grid.js';
-import { boxOf, boxesMeet, cropTo, fromCoordinates, toPosition, toShape } from '../water/shapes.js';
+import { Refusal } from '../refusal.js';
+import { COLUMNS, gridPoint, ROWS } from '../water/grid.js';
+import { fromCoordinates, toPosition } from '../water/points.js';
+import { boxesMeet, boxOf, cropTo, toShape } from '../water/shapes.js';
 
 /**
  * @typedef {object} Source - a file, or one layer of a service

@@ -1,20 +1,18 @@
 // npm run habitat:import [folder]
-import { resolve } from 'node:path';
 import dotenv from 'dotenv';
-import { Refusal, runCommand } from '../gazetteer/refusal.js';
+import { folderArgument, runCommand } from '../command.js';
 import { IMPORTED_FOLDER } from './imported.js';
 import { importHabitat } from './importHabitat.js';
 
 dotenv.config({ quiet: true });
 
 await runCommand(async () => {
-  const [folder, ...others] = process.argv.slice(2);
-  if (others.length > 0 || folder === '' || folder?.startsWith('-')) {
-    throw new Refusal('Usage: npm run habitat:import [folder of .geojson files]');
-  }
+  const from = folderArgument('npm run habitat:import [folder of .geojson files]', {
+    isOptional: true,
+  });
+
   await importHabitat({
-    // npm runs commands from the project's root, and notes where it was called from.
-    from: folder && resolve(process.env.INIT_CWD ?? '', folder),
+    from,
     env: process.env,
     into: IMPORTED_FOLDER,
     report: console.log,

@@ -1,6 +1,6 @@
-import { readFile, readdir } from 'node:fs/promises';
+import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { Refusal } from '../gazetteer/refusal.js';
+import { Refusal } from '../refusal.js';
 import { readService } from './arcgis.js';
 
 const FWC = 'https://gis.myfwc.com';

@@ -1,21 +1,13 @@
-import { groups } from 'd3-array';
 import { regionAt } from '@grassline/rules/regions';
 import { roundTo } from '@grassline/rules/wording';
+import { groups } from 'd3-array';
 import chartedReefs from '../../snapshot/reefs.json' with { type: 'json' };
-import { byId } from '../gazetteer/tables.js';
+import { byId } from '../gazetteer/rows.js';
 import { reefSitesOf } from '../measure/reefs.js';
-import { indexBoxes } from '../water/sea.js';
-import {
-  M2_PER_ACRE,
-  areaM2,
-  boxOf,
-  middleOf,
-  thinLine,
-  toGeometry,
-  toPoint,
-  toPosition,
-} from '../water/shapes.js';
-import { coverageOf, pointAt, surveyDate, toLayer, toReefLayer } from './collection.js';
+import { middleOf, pointGeometry, toPoint, toPosition } from '../water/points.js';
+import { areaM2, boxOf, M2_PER_ACRE, thinLine, toGeometry } from '../water/shapes.js';
+import { indexShapes } from '../water/spatialIndex.js';
+import { coverageOf, surveyDate, toLayer, toReefLayer } from './collection.js';
 import { newestOf } from './surveys.js';
 
 // Small holes are dropped along with small beds, and the two nearly cancel in acreage.
@@ -26,8 +18,8 @@ const OYSTER_DETAIL = { toleranceM: 3, leastM2: 400 };
 const MOST_THINNING = 0.18;
 
 // Sides of the squares within which beds share a feature, in hundred-thousandths of a degree.
-const GRASS_SQUARE = 2000;
-const OYSTER_SQUARE = 200;
+const GRASS_SQUARE_UNITS = 2000;
+const OYSTER_SQUARE_UNITS = 200;
 
 const SURVEYED_WITHIN_M = 5000;
 const origin = 'survey';
@@ -44,14 +36,14 @@ const generalise = (shape, { toleranceM, leastM2 }) =>
   });
 
 /** Like beds that begin in the same square. */
-const neighbourhoods = (beds, side) =>
+const neighbourhoods = (beds, sideUnits) =>
   groups(beds, ({ year, density, shape: [[{ x, y }]] }) =>
-    [year, density, Math.floor(x / side), Math.floor(y / side)].join(),
+    [year, density, Math.floor(x / sideUnits), Math.floor(y / sideUnits)].join(),
   ).map(([, members]) => members);
 
 /** A spot counts as surveyed when a bed of its own region is mapped anywhere near it. */
 const coverageBy = (beds) => {
-  const index = indexBoxes(beds.map(({ shape }) => boxOf(shape)));
+  const index = indexShapes(beds.map(({ shape }) => shape));
   const regions = beds.map(({ shape }) => regionAt(toPosition(shape[0][0])));
   return coverageOf((spot) =>
     index
@@ -73,7 +65,7 @@ const bedLayer = (kind, toEntries) => (beds) =>
   );
 
 const grassEntries = (beds) =>
-  neighbourhoods(beds, GRASS_SQUARE).map((members) => ({
+  neighbourhoods(beds, GRASS_SQUARE_UNITS).map((members) => ({
     year: members[0].year,
     density: members[0].density,
     geometry: toGeometry(generalise(shapeOf(members), GRASS_DETAIL)),
@@ -92,8 +84,8 @@ const oysterEntries = (beds) => {
   const clumps = drawn.filter(({ outline }) => outline.length === 0);
   return [
     ...bars.map((bar) => oysterEntry([bar], toGeometry(bar.outline))),
-    ...neighbourhoods(clumps, OYSTER_SQUARE).map((members) =>
-      oysterEntry(members, pointAt(toPosition(middleOf(shapeOf(members).flat())))),
+    ...neighbourhoods(clumps, OYSTER_SQUARE_UNITS).map((members) =>
+      oysterEntry(members, pointGeometry(toPosition(middleOf(shapeOf(members).flat())))),
     ),
   ].filter(({ acres }) => acres > 0);
 };

@@ -1,6 +1,6 @@
 import { groups } from 'd3-array';
-import { indexBoxes } from '../water/sea.js';
 import { boxOf, cropTo, grow, hullOf, overlap, subtract, thinLine } from '../water/shapes.js';
+import { indexShapes } from '../water/spatialIndex.js';
 
 // A survey maps beds, not the water that it searched. That is taken to reach this far around its
 // beds, but not beyond the outermost, where the next survey may begin.
@@ -9,7 +9,7 @@ const ROUGH_M = 20;
 
 /** @returns {(shape: object[][]) => object[][]} what is left of a shape outside the survey */
 const createEraser = (beds) => {
-  const index = indexBoxes(beds.map(({ shape }) => boxOf(shape)));
+  const index = indexShapes(beds.map(({ shape }) => shape));
   const extent = hullOf(beds.flatMap(({ shape }) => shape.flat()));
   return (shape) => {
     const box = boxOf(shape, SEARCHED_M);

@@ -1,11 +1,11 @@
-import { least } from 'd3-array';
 import { distanceM } from '@grassline/rules/geometry';
+import { least } from 'd3-array';
 import { facesGulf } from '../cut/exposure.js';
 import { islandOf } from '../cut/strips.js';
 import { cellAt, centreOf, nearestCell } from '../water/grid.js';
-import { contains, gapM, grow, middleOf, toPoint, toPosition, toShape } from '../water/shapes.js';
+import { gapM, middleOf, positionOf, toPoint, toPosition } from '../water/points.js';
+import { contains, grow, toShape } from '../water/shapes.js';
 import { fromRecord } from './records.js';
-import { positionOf } from './sources.js';
 
 const OSM = { source: 'OpenStreetMap', as_of: '2026' };
 const WATERFRONT_M = 70;
@@ -17,6 +17,10 @@ const BEACHES_APART_M = 1800;
 
 // Other launches are often a gap in the mangroves, with no bank to fish from.
 const PARK_OF_LAUNCH = /^.*? (Park|Beach|Causeway)( Park)?\b/;
+
+// How well each source shows that anglers are welcome. Amenities add to a park's rank.
+const RANKS = { lot: 0, park: 1, beach: 2, launch: 2, fishingPark: 4 };
+const MOST_AMENITY_RANKS = 2;
 
 const touchesWater = (park) =>
   park.sea_m <= WATERFRONT_M ||
@@ -34,7 +38,9 @@ const readParks = (sources) =>
       kind: park.kind.startsWith('beach') ? 'beach' : 'park',
       restrooms: park.amenities.includes('restrooms') || null,
       source: park.publisher.replace('OSM', OSM.source),
-      rank: (park.fishing_listed ? 4 : 1) + Math.min(2, park.amenities.length),
+      rank:
+        (park.fishing_listed ? RANKS.fishingPark : RANKS.park) +
+        Math.min(MOST_AMENITY_RANKS, park.amenities.length),
     }));
 
 const middleOfBeach = (geometry) => {
@@ -60,7 +66,7 @@ const readBeaches = (sources) =>
       parking: true,
       restrooms: beach.toilets_nearby > 0 || null,
       ...OSM,
-      rank: 2,
+      rank: RANKS.beach,
     }))
     .filter(({ name }) => name);
 
@@ -73,7 +79,7 @@ const readBeachLots = (sources) =>
     parking: kind === 'parking' || null,
     restrooms: kind === 'toilets' || null,
     ...OSM,
-    rank: 0,
+    rank: RANKS.lot,
   }));
 
 const parksOfLaunches = (launches) =>
@@ -86,7 +92,7 @@ const parksOfLaunches = (launches) =>
       kind: 'park',
       // A ramp is often open when its park is not.
       hours: null,
-      rank: 2,
+      rank: RANKS.launch,
     }));
 
 const watersideOf = (sea, position) => {

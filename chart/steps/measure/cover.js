@@ -1,13 +1,13 @@
-import { median } from 'd3-array';
 import { roundTo } from '@grassline/rules/wording';
+import { median } from 'd3-array';
 import { cellsIn } from '../water/grid.js';
 import {
-  M2_PER_ACRE,
   areaM2,
   around,
-  boxOf,
   boxesMeet,
+  boxOf,
   grow,
+  M2_PER_ACRE,
   merge,
   overlap,
   toShape,

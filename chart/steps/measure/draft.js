@@ -1,6 +1,5 @@
 import { nearestTo } from '@grassline/rules/geometry';
-import { regionAt } from '@grassline/rules/regions';
-import { byId } from '../gazetteer/tables.js';
+import { byId, describeRow, regionalNameOf } from '../gazetteer/rows.js';
 import { mergeRows } from './records.js';
 
 /**
@@ -26,7 +25,7 @@ export const createDraft = (gazetteer, report) => {
     /** @returns {boolean} whether the place is gone */
     reject(place, reason) {
       if (established.has(place.id)) {
-        if (!reported.has(place.id)) report(`Check ${place.name} (${place.id}): ${reason}`);
+        if (!reported.has(place.id)) report(`Check ${describeRow(place)}: ${reason}`);
         reported.add(place.id);
         return false;
       }
@@ -37,11 +36,10 @@ export const createDraft = (gazetteer, report) => {
 
     /** Tells a new Bird Key from the others in its region by the water or town that it is near. */
     tellNamesApart() {
-      const keyOf = (place) => `${regionAt(place)} ${place.name.toLowerCase()}`;
-      const keys = draft.places.map(keyOf);
+      const keys = draft.places.map(regionalNameOf);
       const isShared = (key) => keys.indexOf(key) !== keys.lastIndexOf(key);
       draft.places = draft.places.map((place) =>
-        !established.has(place.id) && isShared(keyOf(place))
+        !established.has(place.id) && isShared(regionalNameOf(place))
           ? { ...place, name: `${place.name}, ${nearestTo(place, districts).name}` }
           : place,
       );

@@ -1,5 +1,5 @@
 import { compassWord } from '@grassline/rules/wording';
-import { bearingDeg, gapM, toPoint } from '../water/shapes.js';
+import { bearingDeg, gapM, toPoint } from '../water/points.js';
 
 export const UNNAMED = 'Unnamed flat';
 

@@ -1,14 +1,16 @@
 import { cumsum, maxIndex, range, sum } from 'd3-array';
+import { clamp } from 'es-toolkit';
 import { isWithinReach, outwardM } from '../cut/flats.js';
-import { COLUMNS, ROWS, centreOf } from '../water/grid.js';
-import { indexBoxes } from '../water/sea.js';
-import { bearingDeg, gapM, middleOf, toPoint, toPosition } from '../water/shapes.js';
+import { centreOf, COLUMNS, ROWS } from '../water/grid.js';
+import { bearingDeg, gapM, middleOf, toPoint, toPosition } from '../water/points.js';
+import { indexPoints } from '../water/spatialIndex.js';
 import { UNNAMED } from './flatNames.js';
 import { fromRecord } from './records.js';
 import { toTens } from './sizes.js';
 
 export const FLAT_LENGTH_M = 3600;
 
+// Samples are 100 m apart, so each stands for a hectare.
 const SAMPLE_CELLS = 5;
 const SAMPLE_RADIUS_UNITS = 600;
 const LEAST_HECTARES = 11;
@@ -21,6 +23,10 @@ const SATELLITE_YEAR = 2024;
 const SECTORS = 16;
 const REACH_STEP_M = 20;
 const BARE_WEIGHT = -0.5;
+
+// The bounds of one direction's reach, as shares of its two neighbours'.
+const DEEPEST_NOTCH = 0.85;
+const LONGEST_SPIKE = 1.2;
 
 // A flat that follows the shore reads better than one drawn round a point, so it wins near ties.
 const SHOAL_HANDICAP = 0.92;
@@ -40,7 +46,7 @@ const findGrassBeds = (board, isFlat, settled) => {
       .filter((cell) => board.isFree(cell) && isFlat(cell))
       .map(centreOf),
   );
-  const index = indexBoxes(samples.map(({ x, y }) => [x, y, x, y]));
+  const index = indexPoints(samples);
   const centres = settled.map(toPoint);
   const isCrowdedBy = (point) => (other) => {
     const apartM = gapM(point, other);
@@ -90,7 +96,7 @@ const bestReaches = (sea, place, ground, worthOf) => {
   // One direction far out of line with both its neighbours would draw a spike or a notch.
   return reachesM.map((reachM, i) => {
     const [lowM, highM] = [reachesM.at(i - 1), reachesM[(i + 1) % SECTORS]].sort((a, b) => a - b);
-    return toTens(Math.min(1.2 * highM, Math.max(0.85 * lowM, reachM)));
+    return toTens(clamp(reachM, DEEPEST_NOTCH * lowM, LONGEST_SPIKE * highM));
   });
 };
 

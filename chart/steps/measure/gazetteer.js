@@ -1,12 +1,12 @@
 import { cutClosedWaters } from '../cut/closedWaters.js';
 import { OPEN_FLAT_SHAPES } from '../cut/flats.js';
-import { unlessRefused } from '../gazetteer/refusal.js';
-import { byId, isBlank } from '../gazetteer/tables.js';
+import { byId, isBlank } from '../gazetteer/rows.js';
+import { unlessRefused } from '../refusal.js';
 import { findAccess, proposeBanks, readEntrances } from './access.js';
 import { createClosureFinder, measureCover } from './cover.js';
 import { createDraft } from './draft.js';
 import { nameFlats } from './flatNames.js';
-import { FLAT_LENGTH_M, fitFlat, proposeFlats } from './flats.js';
+import { fitFlat, FLAT_LENGTH_M, proposeFlats } from './flats.js';
 import { divideKeys } from './keys.js';
 import { readLaunches } from './launches.js';
 import { proposeNamedPlaces } from './names.js';

@@ -1,16 +1,9 @@
-import { greatest, groups, least } from 'd3-array';
 import { compassWord } from '@grassline/rules/wording';
+import { greatest, groups, least } from 'd3-array';
 import { islandOf } from '../cut/strips.js';
-import { CELL_M, cellsIn, centreOf } from '../water/grid.js';
-import {
-  bearingDeg,
-  gapM,
-  grow,
-  hullOf,
-  middleOf,
-  perimeterM,
-  toPosition,
-} from '../water/shapes.js';
+import { CELL_M, cellsIn, centreOf, NEXT_CELL_M } from '../water/grid.js';
+import { bearingDeg, gapM, middleOf, toPosition } from '../water/points.js';
+import { grow, hullOf, perimeterM } from '../water/shapes.js';
 import { fromRecord } from './records.js';
 import { STRETCH_M, STRIP_M } from './sizes.js';
 
@@ -20,18 +13,18 @@ const LONGEST_FOUR_SIDED_M = 5 * STRETCH_M;
 const SHORTEST_SIDE_M = 700;
 
 const sidesOf = (sea, place, island, hull) => {
-  const shore = cellsIn(grow(island, 1.5 * CELL_M)).filter(
+  const shore = cellsIn(grow(island, NEXT_CELL_M)).filter(
     (cell) => sea.isShore(cell) && sea.isWide(cell),
   );
   const middle = middleOf(cellsIn([hull]).map(centreOf));
   const tip = greatest(hull, (corner) => gapM(middle, corner));
+  // The first side faces across the key's length, to the nearest compass point.
   const firstDeg = 45 * Math.round((bearingDeg(middle, tip) + 90) / 45);
   const sideDeg = perimeterM(hull) <= LONGEST_TWO_SIDED_M ? 180 : 90;
-  const sideOf = (point) =>
-    compassWord(
-      (firstDeg + 720 + sideDeg * Math.round((bearingDeg(middle, point) - firstDeg) / sideDeg)) %
-        360,
-    );
+  const sideOf = (point) => {
+    const sidesOn = Math.round((bearingDeg(middle, point) - firstDeg) / sideDeg);
+    return compassWord((firstDeg + sidesOn * sideDeg + 720) % 360);
+  };
 
   return groups(shore.map(centreOf), sideOf)
     .filter(([, points]) => points.length * CELL_M >= SHORTEST_SIDE_M)

@@ -1,5 +1,5 @@
+import { positionOf } from '../water/points.js';
 import { fromRecord } from './records.js';
-import { positionOf } from './sources.js';
 
 const NAMES_AS_OF = '2026-12';
 

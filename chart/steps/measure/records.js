@@ -1,5 +1,5 @@
 import { createHash } from 'node:crypto';
-import { byId, isBlank } from '../gazetteer/tables.js';
+import { byId, isBlank } from '../gazetteer/rows.js';
 
 const ID_LENGTH = 6;
 

@@ -1,12 +1,13 @@
+import { distanceM, METERS_PER_NAUTICAL_MILE } from '@grassline/rules/geometry';
+import { toIso } from '@grassline/rules/time';
 import { greatest, least, max, median, mode, rollups, sum } from 'd3-array';
-import { distanceM } from '@grassline/rules/geometry';
 import { cellAt } from '../water/grid.js';
-import { toPoint } from '../water/shapes.js';
+import { toPoint } from '../water/points.js';
 import { fromRecord } from './records.js';
 
 const SAME_SITE_M = 700;
 const CORE_M = 450;
-const NEAR_SHORE_M = 5556;
+const NEAR_SHORE_M = 3 * METERS_PER_NAUTICAL_MILE;
 const LOW_ACCURACY = 1;
 
 /** Deployments that a chain of short hops joins are one site. */
@@ -66,7 +67,7 @@ const toReef = (site) => {
     materials: materialsOf(site),
     deployments: site.length,
     last_deployed_year: max(site, yearDeployed),
-    source_updated: new Date(max(site, (row) => row.last_edited_date)).toISOString().slice(0, 10),
+    source_updated: toIso(max(site, (row) => row.last_edited_date)).slice(0, 10),
     line: [...new Set([oneEnd, otherEnd])].map((end) => ({ lat: end.lat, lon: end.lon })),
     isWellPlaced: wellPlaced.length > 0,
   };

@@ -1,10 +1,8 @@
 import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { Refusal } from '../gazetteer/refusal.js';
 import { readCsv } from '../gazetteer/tables.js';
-import { fromCoordinates, toPosition } from '../water/shapes.js';
-
-export const positionOf = (coordinates) => toPosition(fromCoordinates(coordinates));
+import { Refusal } from '../refusal.js';
+import { positionOf } from '../water/points.js';
 
 /** Readers for the folder of surveys and inventories that docs/data.md lays out. */
 export const openSources = (folder) => {

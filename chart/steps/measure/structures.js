@@ -4,10 +4,10 @@ import {
   gapM,
   middleOf,
   pointAlong,
-  thinLine,
   toPoint,
   toPosition,
-} from '../water/shapes.js';
+} from '../water/points.js';
+import { thinLine } from '../water/shapes.js';
 import { fromRecord } from './records.js';
 
 const PIERS = { source: 'FWC fishing pier inventory', as_of: '2026' };

@@ -1,6 +1,7 @@
 import { CELL_COUNT, centreOf, paint } from '../water/grid.js';
-import { indexBoxes } from '../water/sea.js';
-import { boxOf, toPosition, toShape } from '../water/shapes.js';
+import { toPosition } from '../water/points.js';
+import { boxOf, toShape } from '../water/shapes.js';
+import { indexShapes } from '../water/spatialIndex.js';
 
 const FEET_PER_DECIMETRE = 0.328084;
 
@@ -27,7 +28,7 @@ const indexFeatures = (features) => {
     ...properties,
     shape: toShape(geometry),
   }));
-  const index = indexBoxes(shaped.map(({ shape }) => boxOf(shape)));
+  const index = indexShapes(shaped.map(({ shape }) => shape));
   return (box) => index.search(...box).map((i) => shaped[i]);
 };
 

@@ -1,8 +1,10 @@
 import { HABITAT_KINDS } from '@grassline/rules/spots';
+import { roundTo } from '@grassline/rules/wording';
 import { greatest, groups, sum } from 'd3-array';
 import { readHabitatLayer } from '../habitat/layers.js';
+import { fromCoordinates, middleOf } from '../water/points.js';
 import { readIslands } from '../water/sea.js';
-import { fromCoordinates, middleOf, subtract, toShape } from '../water/shapes.js';
+import { subtract, toShape } from '../water/shapes.js';
 import { cutTileSet, toPlane } from './tileSet.js';
 
 const OYSTER_CELL_M = 250;
@@ -29,7 +31,8 @@ const oysterMarks = (features) =>
   )
     .map(([, beds]) => {
       const { x, y } = greatest(beds, (bed) => bed.acres);
-      return [x, y, Number(sum(beds, (bed) => bed.acres).toFixed(1))];
+      const acres = sum(beds, (bed) => bed.acres);
+      return [x, y, roundTo(acres, 1)];
     })
     .sort((a, b) => b[2] - a[2]);
 

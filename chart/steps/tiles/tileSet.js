@@ -1,7 +1,8 @@
 import * as clipper from 'clipper2-ts';
 import { range } from 'd3-array';
 import { DETAIL_LEVELS, pathText, project } from '../../drawing.js';
-import { cropTo, merge, toPosition } from '../water/shapes.js';
+import { toPosition } from '../water/points.js';
+import { cropTo, merge } from '../water/shapes.js';
 
 /**
  * @typedef {{ box: number[], d: string }[][]} TileSet - for each of DETAIL_LEVELS, the tiles that

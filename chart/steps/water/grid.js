@@ -1,12 +1,21 @@
+import { range } from 'd3-array';
+import { clamp } from 'es-toolkit';
 import FlatQueue from 'flatqueue';
-import { toPoint } from './shapes.js';
+import { EXTENT } from '../../extent.js';
+import { toPoint } from './points.js';
 
 /** The coast as square cells of 20 m. A cell is one number, counted by rows from the south-west. */
 export const CELL_M = 20;
+
+/** Takes in a cell's eight neighbours, and no more. */
+export const NEXT_CELL_M = 1.5 * CELL_M;
+
+// A cell's sides, in a point's units.
 const CELL_X = 20;
 const CELL_Y = 18;
-const SOUTH_WEST = toPoint({ lat: 25.75, lon: -83.1 });
-const NORTH_EAST = toPoint({ lat: 28.3, lon: -81.3 });
+
+const SOUTH_WEST = toPoint({ lat: EXTENT.south, lon: EXTENT.west });
+const NORTH_EAST = toPoint({ lat: EXTENT.north, lon: EXTENT.east });
 
 export const COLUMNS = Math.floor((NORTH_EAST.x - SOUTH_WEST.x) / CELL_X);
 export const ROWS = Math.floor((NORTH_EAST.y - SOUTH_WEST.y) / CELL_Y);
@@ -23,6 +32,8 @@ export const NEIGHBOURS = [
   1 - COLUMNS,
   -1 - COLUMNS,
 ];
+
+const NEIGHBOUR_GAPS_M = NEIGHBOURS.map((_, i) => CELL_M * (i < 4 ? 1 : Math.SQRT2));
 
 // A path of side and corner steps is at most this much longer than the straight line.
 const STEP_EXCESS = 1.083;
@@ -56,7 +67,7 @@ const runsIn = (shape) => {
       for (let row = Math.max(0, Math.ceil(Math.min(fromRow, toRow))); row < endRow; row++) {
         const x = from.x + ((to.x - from.x) * (row - fromRow)) / (toRow - fromRow);
         const column = Math.ceil((x - SOUTH_WEST.x) / CELL_X - 0.5);
-        crossings.push(row * COLUMNS + Math.max(0, Math.min(COLUMNS, column)));
+        crossings.push(row * COLUMNS + clamp(column, 0, COLUMNS));
       }
     });
   }
@@ -75,8 +86,8 @@ export const cellsIn = (shape) => {
 export const paint = (layer, shape, value) =>
   runsIn(shape).forEach(([first, end]) => layer.fill(value, first, end));
 
-const FARTHEST_SEARCH = 50;
-const SPAN = Array.from({ length: 2 * FARTHEST_SEARCH + 1 }, (_, i) => i - FARTHEST_SEARCH);
+const FARTHEST_SEARCH_CELLS = 50;
+const SPAN = range(-FARTHEST_SEARCH_CELLS, FARTHEST_SEARCH_CELLS + 1);
 const OUTWARD = SPAN.flatMap((rows) =>
   SPAN.map((columns) => ({
     step: rows * COLUMNS + columns,
@@ -135,7 +146,7 @@ export const spread = (seeds, mayEnter) => {
     for (let i = 0; i < NEIGHBOURS.length; i++) {
       const next = cell + NEIGHBOURS[i];
       if (claims.state[next] === SETTLED || !mayEnter(next, owner)) continue;
-      offer(next, claims.seedIndex[cell], claims.pathM[cell] + CELL_M * (i < 4 ? 1 : Math.SQRT2));
+      offer(next, claims.seedIndex[cell], claims.pathM[cell] + NEIGHBOUR_GAPS_M[i]);
     }
   }
   for (const cells of cellsByOwner.values()) for (const cell of cells) claims.state[cell] = 0;

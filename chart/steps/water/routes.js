@@ -1,6 +1,6 @@
 import FlatQueue from 'flatqueue';
-import { CELL_COUNT, NEIGHBOURS, cellAt, columnOf, gridPoint, nearestCell, rowOf } from './grid.js';
-import { gapM, toPoint } from './shapes.js';
+import { CELL_COUNT, cellAt, columnOf, gridPoint, nearestCell, NEIGHBOURS, rowOf } from './grid.js';
+import { gapM, toPoint } from './points.js';
 
 const BLOCK_CELLS = 8;
 

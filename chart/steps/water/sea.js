@@ -1,19 +1,22 @@
 import { readFileSync } from 'node:fs';
-import Flatbush from 'flatbush';
 import {
   CELL_COUNT,
   CELL_M,
-  COLUMNS,
-  ROWS,
   cellAt,
+  COLUMNS,
   gridPoint,
   nearestCell,
+  NEXT_CELL_M,
   paint,
+  ROWS,
 } from './grid.js';
-import { areaM2, boxOf, cropTo, pointAlong, toShape } from './shapes.js';
+import { pointAlong } from './points.js';
+import { areaM2, cropTo, toShape } from './shapes.js';
+import { indexPoints, indexShapes } from './spatialIndex.js';
 
 const LAND_FILE = new URL('../../sources/land.geojson', import.meta.url);
 
+// A cell's clearance is its distance from land in metres, or one of these.
 const LAND = 0;
 const UNMEASURED = 60_000;
 const OPEN_GULF = 65_535;
@@ -26,6 +29,9 @@ const ISLET_M2 = 25_000;
 
 // Water too narrow for a circle of this radius is a canal or a creek.
 const CANAL_CLEARANCE_M = 55;
+
+// A line of sight strides by this share of the clearance, which is safe against the mask's error.
+const STRIDE_SHARE = 0.9;
 
 // Half of a 5 × 5 chamfer mask, which measures distance to within 2%.
 const CHAMFER = [
@@ -41,13 +47,6 @@ const CHAMFER = [
 const CHAMFER_STEPS = Int32Array.from(CHAMFER, ([rows, columns]) => rows * COLUMNS + columns);
 const CHAMFER_M = Int32Array.from(CHAMFER, (step) => Math.round(Math.hypot(...step) * CELL_M));
 
-export const indexBoxes = (boxes) => {
-  const index = new Flatbush(boxes.length);
-  boxes.forEach((box) => index.add(...box));
-  index.finish();
-  return index;
-};
-
 /** Largest first. */
 export const readIslands = () =>
   JSON.parse(readFileSync(LAND_FILE, 'utf8'))
@@ -56,7 +55,7 @@ export const readIslands = () =>
 
 /** The runs of cells that lie near any coast, in order. The rest of the grid is never looked at. */
 const coastalRuns = (islands) => {
-  const corners = indexBoxes(islands.flat(2).map(({ x, y }) => [x, y, x, y]));
+  const corners = indexPoints(islands.flat(2));
   const runs = [];
   for (let south = BORDER_CELLS; south < ROWS; south += BLOCK_CELLS) {
     for (let west = BORDER_CELLS; west < COLUMNS; west += BLOCK_CELLS) {
@@ -96,7 +95,7 @@ const measureClearance = (islands) => {
 /** The committed coast, both as outlines and as each cell's distance from land. */
 export const loadSea = () => {
   const islands = readIslands();
-  const index = indexBoxes(islands.map((island) => boxOf(island)));
+  const index = indexShapes(islands);
   const islandsIn = (box) =>
     index
       .search(...box)
@@ -118,7 +117,7 @@ export const loadSea = () => {
     isWater,
     isLand,
     /** Water that touches land. */
-    isShore: (cell) => clearance[cell] > LAND && clearance[cell] < 1.5 * CELL_M,
+    isShore: (cell) => clearance[cell] > LAND && clearance[cell] < NEXT_CELL_M,
     /** Water that is no canal or creek. */
     isWide: (cell) =>
       isWater(cell) && nearestCell(cell, CANAL_CLEARANCE_M + CELL_M / 2, coversFrom) !== undefined,
@@ -135,7 +134,7 @@ export const loadSea = () => {
         const clearM = clearance[cellAt(pointAlong(from, headingDeg, awayM))] ?? OPEN_GULF;
         if (clearM === LAND) return awayM;
         if (clearM === OPEN_GULF) return Infinity;
-        awayM += Math.max(CELL_M / 2, 0.9 * clearM - 1.5 * CELL_M);
+        awayM += Math.max(CELL_M / 2, STRIDE_SHARE * clearM - NEXT_CELL_M);
       }
       return limitM;
     },

@@ -1,59 +1,18 @@
+/** A shape is a list of rings of points: outlines counter-clockwise, holes clockwise. */
 import * as clipper from 'clipper2-ts';
+import { sum } from 'd3-array';
 import { polygonHull } from 'd3-polygon';
-
-/**
- * A point is `{ x, y }` in whole hundred-thousandths of a degree, the snapshot's own precision, so
- * a coordinate is rounded once and neighbours share their edges exactly. A shape is a list of
- * rings of points: outlines counter-clockwise, holes clockwise.
- */
-export const UNITS_PER_DEGREE = 1e5;
+import { fromCoordinates, gapM, toCoordinates, UNIT_M, UNIT_X_M } from './points.js';
 
 export const M2_PER_ACRE = 4046.86;
 
-// At 27° N. Over this coast the east-west figure is off by 1.3% at most.
-const UNIT_X_M = 0.9925;
-const UNIT_Y_M = 1.108;
-const UNIT_M = Math.sqrt(UNIT_X_M * UNIT_Y_M);
 const ARC_TOLERANCE = 3;
 const MITER_LIMIT = 2;
 const { NonZero } = clipper.FillRule;
 
-export const toPoint = ({ lat, lon }) => ({
-  x: Math.round(lon * UNITS_PER_DEGREE),
-  y: Math.round(lat * UNITS_PER_DEGREE),
-});
-
-export const toPosition = ({ x, y }) => ({
-  lat: Math.round(y) / UNITS_PER_DEGREE,
-  lon: Math.round(x) / UNITS_PER_DEGREE,
-});
-
-export const fromCoordinates = ([lon, lat]) => toPoint({ lat, lon });
-
-export const toCoordinates = ({ x, y }) => [x / UNITS_PER_DEGREE, y / UNITS_PER_DEGREE];
-
-export const gapM = (a, b) =>
-  Math.sqrt(((b.x - a.x) * UNIT_X_M) ** 2 + ((b.y - a.y) * UNIT_Y_M) ** 2);
-
-/** Degrees clockwise from north, from 0 up to 360. */
-export const bearingDeg = (from, to) =>
-  ((Math.atan2((to.x - from.x) * UNIT_X_M, (to.y - from.y) * UNIT_Y_M) * 180) / Math.PI + 360) %
-  360;
-
-export const pointAlong = (from, headingDeg, distanceM) => ({
-  x: Math.round(from.x + (Math.sin((headingDeg * Math.PI) / 180) * distanceM) / UNIT_X_M),
-  y: Math.round(from.y + (Math.cos((headingDeg * Math.PI) / 180) * distanceM) / UNIT_Y_M),
-});
-
-export const middleOf = (points) => ({
-  x: Math.round(points.reduce((sum, { x }) => sum + x, 0) / points.length),
-  y: Math.round(points.reduce((sum, { y }) => sum + y, 0) / points.length),
-});
-
 export const areaM2 = (shape) => clipper.areaPaths(shape) * UNIT_M ** 2;
 
-export const perimeterM = (ring) =>
-  ring.reduce((sum, point, i) => sum + gapM(point, ring.at(i - 1)), 0);
+export const perimeterM = (ring) => sum(ring, (point, i) => gapM(point, ring.at(i - 1)));
 
 /** `[west, south, east, north]` */
 export const boxOf = (shape, marginM = 0) => {
@@ -100,12 +59,12 @@ export const hullOf = (points) => {
   return hull ? [hull.reverse().map(([x, y]) => ({ x, y }))] : [];
 };
 
-export const contains = (shape, point) =>
-  shape.filter(
-    (ring) => clipper.pointInPolygon(point, ring) !== clipper.PointInPolygonResult.IsOutside,
-  ).length %
-    2 ===
-  1;
+/** A point in a hole is within two rings, so an odd count means inside. */
+export const contains = (shape, point) => {
+  const isWithin = (ring) =>
+    clipper.pointInPolygon(point, ring) !== clipper.PointInPolygonResult.IsOutside;
+  return shape.filter(isWithin).length % 2 === 1;
+};
 
 const childrenOf = (node) => Array.from({ length: node.count }, (_, i) => node.child(i));
 
