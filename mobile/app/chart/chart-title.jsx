@@ -14,7 +14,7 @@ import RegionSheet from '../shared/region-sheet.jsx';
 const TROUBLES = { offline: 'No signal', failed: 'Can’t refresh' };
 
 const describeStanding = ({ forecast, status, computedAtMs, isSample }, today) => {
-  if (!forecast) return status === 'loading' ? 'Getting scores…' : 'No scores, so spots are grey';
+  if (!forecast) return status === 'loading' ? 'Getting scores…' : 'No scores, so spots are gray';
   const day = dateOf(computedAtMs) < today ? 'yesterday ' : '';
   return joinFacts([
     TROUBLES[status],

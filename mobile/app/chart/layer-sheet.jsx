@@ -16,9 +16,9 @@ import { layersChosen } from '../../store/preferences.js';
 const LEGEND_TITLE = 'Legend and credits';
 
 const KEY = [
-  ['built', 'Pier, bridge, jetty or reef', 'Far out, one square shows the best of its neighbours'],
+  ['built', 'Pier, bridge, jetty or reef', 'Far out, one square shows the best of its neighbors'],
   ['bank', 'Outlined shore', 'Close in, a bank that you can walk to'],
-  ['unscored', 'Grey', 'No current score, or not recommended, like a ruined pier'],
+  ['unscored', 'Gray', 'No current score, or not recommended, like a ruined pier'],
   ['closedWater', 'Closed water', 'Tap it for the rule'],
   ['home', 'Home water', 'Set on a spot’s own screen'],
   ['continuousGrass', 'Continuous seagrass'],
