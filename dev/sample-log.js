@@ -12,6 +12,7 @@ import {
   monthOf,
   toIso,
 } from '@grassline/rules/time';
+import times from 'es-toolkit/compat/times';
 
 const MOST_TRIPS = 100;
 const CATCHES_PER_TRIP = 4;
@@ -29,14 +30,17 @@ const GEAR = [
 ];
 
 const USUAL_LENGTH_IN = { snook: 26, redfish: 23, tarpon: 55, cobia: 34, blacktip_shark: 40 };
+const OTHER_LENGTH_IN = 16;
+const RELEASED_SHARE = 0.85;
 
 /** A number from 0 to 1 that depends only on its label, so that every sample log is alike. */
 const chance = (...label) =>
   createHash('md5').update(label.join()).digest().readUInt32BE() / 2 ** 32;
 const oneOf = (choices, ...label) => choices[Math.floor(chance(...label) * choices.length)];
+const between = (least, most, ...label) => least + (most - least) * chance(...label);
 
+const toHalves = (value) => Math.round(2 * value) / 2;
 const withId = (record) => ({ ...record, id: randomUUID() });
-const times = (length, make) => Array.from({ length }, (_, i) => make(i));
 
 const sampleTrip = (i, { today, spots, boat }) => {
   const date = addDays(today, -1 - i * DAYS_BETWEEN_TRIPS);
@@ -57,26 +61,27 @@ const sampleCatch = (i, trip, gear) => {
     Date.parse(trip.started_at) + Math.floor(chance('time', i) * TRIP_MINUTES) * MINUTE_MS;
   const biting = bitingSpecies(spot.species, monthOf(trip.started_at));
   const species = oneOf(biting, 'species', i) ?? spot.species[0];
+  const usualIn = USUAL_LENGTH_IN[species] ?? OTHER_LENGTH_IN;
   const fish = withId({
     species,
     species_source: 'user',
-    length_in: Math.round((USUAL_LENGTH_IN[species] ?? 16) * (1.5 + chance('length', i))) / 2,
+    length_in: toHalves(usualIn * between(0.75, 1.25, 'length', i)),
     caught_at: toIso(atMs),
     lat: spot.lat,
     lon: spot.lon,
     spot_id: spot.id,
     trip_id: trip.id,
     gear_id: oneOf(gear, 'gear', i).id,
-    released: chance('released', i) < 0.85 || species === 'tarpon',
+    released: chance('released', i) < RELEASED_SHARE || species === 'tarpon',
     notes: '',
   });
   return {
     ...fish,
     tide_and_sky: tideAndSkyOf(fish, { atlas, tideTable }),
     weather: {
-      wind_mph: Math.round(3 + 12 * chance('wind', trip.started_at)),
-      wind_dir_deg: Math.floor(360 * chance('direction', trip.started_at)),
-      air_f: Math.round(66 + 16 * chance('air', trip.started_at)),
+      wind_mph: Math.round(between(3, 15, 'wind', trip.started_at)),
+      wind_dir_deg: Math.floor(between(0, 360, 'direction', trip.started_at)),
+      air_f: Math.round(between(66, 82, 'air', trip.started_at)),
       is_sample: true,
     },
   };

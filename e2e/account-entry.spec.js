@@ -1,8 +1,10 @@
 import { createMember } from '@grassline/dev/logins.js';
 import { devices } from '@playwright/test';
-import { button, expectAccessible, openApp, openTab, shownText } from './support/app.js';
+import { button, expectAccessible, field, openApp, openTab, shownText } from './support/app.js';
+import { hourStrip } from './support/chart.js';
 import { expect, test } from './support/fixtures.js';
-import { field, returnToApp, submitLogin } from './support/members.js';
+import { returnToApp, submitLogin } from './support/members.js';
+import { spotsOf } from './support/spots.js';
 
 const email = 'pat@example.com';
 const password = 'a good password';
@@ -21,7 +23,7 @@ test('Acceptance 2: a new account has a 7-day trial and a usable hour strip', as
   await expectAccessible(page);
   await submitLogin(page, { email: 'Pat@Example.com', password });
 
-  const strip = page.getByRole('slider', { name: 'Hour' });
+  const strip = hourStrip(page);
   await expect(strip).toHaveAttribute('aria-valuetext', /^9 AM, score \d+/);
   await strip.press('ArrowRight');
   await expect(strip).toHaveAttribute('aria-valuetext', /^10 AM, score \d+/);
@@ -36,8 +38,7 @@ test('a guest’s save resumes after joining with the code from a real mail', as
   page,
   stack,
 }) => {
-  const { features } = await (await page.request.get('/spots?region=tampa_bay')).json();
-  const spot = features[0].properties;
+  const [spot] = await spotsOf(page);
   await openApp(page, `/spot/${spot.id}`);
   await button(page, 'Set as home water').click();
   await field(page, 'Email').fill(email);

@@ -1,4 +1,5 @@
 import { button, heading, openTab, shownText } from './support/app.js';
+import { hourStrip } from './support/chart.js';
 import { expect, test } from './support/fixtures.js';
 import { openAsMember } from './support/members.js';
 
@@ -21,7 +22,7 @@ test('Acceptance 3: after the trial, a relaunch is on the free plan', async ({ p
 
   await openTab(page, 'Chart');
   await expect(button(page, 'Unlock every hour with Pro')).toBeVisible();
-  await expect(page.getByRole('slider', { name: 'Hour' })).toBeHidden();
+  await expect(hourStrip(page)).toBeHidden();
   await openTab(page, 'Settings');
   await expect(heading(page, 'Free plan')).toBeVisible();
 });

@@ -2,9 +2,10 @@ import { readFile } from 'node:fs/promises';
 import { createMember } from '@grassline/dev/logins.js';
 import { seedSampleLog } from '@grassline/dev/sample-log.js';
 import JSZip from 'jszip';
-import { button, expectAccessible, openTab, shownText } from './support/app.js';
+import { button, expectAccessible, field, openTab, shownText } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
-import { field, openAsMember, submitLogin } from './support/members.js';
+import { openAsMember, submitLogin } from './support/members.js';
+import { spotsOf } from './support/spots.js';
 
 test('Acceptance 11: after an export, deletion empties the log and ends the login', async ({
   page,
@@ -49,9 +50,9 @@ test('signing out warns of unsent work, and Settings still serves the guest', as
   page,
   stack,
 }) => {
-  const { features } = await (await page.request.get('/spots?region=tampa_bay')).json();
+  const [spot] = await spotsOf(page);
   await page.route('/sync', (route) => route.abort());
-  const { user } = await openAsMember(page, stack, { path: `/spot/${features[0].properties.id}` });
+  const { user } = await openAsMember(page, stack, { path: `/spot/${spot.id}` });
   await button(page, 'Set as home water').click();
   await button(page, 'Back').click();
   await openTab(page, 'Settings');
@@ -60,7 +61,7 @@ test('signing out warns of unsent work, and Settings still serves the guest', as
   await button(page, 'Region Tampa Bay').click();
   await page.getByRole('radio', { name: /^Naples/ }).click();
   await expect.poll(async () => (await User.findByPk(user.id)).region).toBe('naples');
-  await expect(button(page, `Remove ${features[0].properties.name}`)).toBeVisible();
+  await expect(button(page, `Remove ${spot.name}`)).toBeVisible();
 
   await button(page, 'Sign out').click();
   await expect(shownText(page, '1 change not sent yet.')).toBeVisible();

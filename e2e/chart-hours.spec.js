@@ -1,18 +1,18 @@
 import { button, expectAccessible, shownText } from './support/app.js';
 import {
   chart,
-  chartAtRest,
-  fingersOn,
   hourBar,
   hourStrip,
-  middleOf,
   rankedRows,
   scorePins,
   spotColours,
-  spotsOf,
+  tapMiddleOf,
 } from './support/chart.js';
 import { expect, test } from './support/fixtures.js';
+import { putCatch } from './support/log.js';
 import { openAsMember } from './support/members.js';
+import { spotsOf } from './support/spots.js';
+import { fingersOn } from './support/touch.js';
 
 const HOUR_MS = 3_600_000;
 const MIDNIGHT_MS = Date.parse('2027-01-13T00:00:00-05:00');
@@ -29,12 +29,6 @@ const openChart = async (page, stack, options) => {
 const openedSpot = async (page) => {
   await expect(page).toHaveURL(/\/spot\//);
   return (await spotsOf(page)).find(({ id }) => page.url().includes(`/spot/${id}`));
-};
-
-const tapMiddleOf = async (page, locator) => {
-  await chartAtRest(page);
-  const { x, y } = await middleOf(locator);
-  await page.touchscreen.tap(x, y);
 };
 
 test('Acceptance 4: dragging to slack tide drops the tide factor to 0', async ({ page, stack }) => {
@@ -120,7 +114,7 @@ test('on a Wednesday a Pro member scrubs Saturday, and finds a catch on the char
   page,
   stack,
 }) => {
-  const { token } = await openChart(page, stack, {
+  const member = await openChart(page, stack, {
     plan: 'pro',
     preferences: { layers: ['catches'] },
   });
@@ -157,11 +151,11 @@ test('on a Wednesday a Pro member scrubs Saturday, and finds a catch on the char
   await expect(button(page, 'Day: Today')).toBeVisible();
   expect(await spotColours(page)).toEqual(wednesday);
 
-  const catchId = crypto.randomUUID();
-  await page.request.put(`/catches/${catchId}`, {
-    headers: { authorization: `Bearer ${token}` },
-    data: { species: 'cobia', caught_at: '2027-01-12T15:00:00Z', lat: 27.66, lon: -82.82 },
-    failOnStatusCode: true,
+  const catchId = await putCatch(page, member, {
+    species: 'cobia',
+    caught_at: '2027-01-12T15:00:00Z',
+    lat: 27.66,
+    lon: -82.82,
   });
   await page.reload();
   await tapMiddleOf(page, chart(page).getByTestId('marks-catch'));

@@ -1,22 +1,20 @@
-import { button, doubleTap, expectAccessible, openApp, shownText } from './support/app.js';
+import { button, expectAccessible, heading, openApp, shownText } from './support/app.js';
 import {
   chart,
   chartAtRest,
-  fingersOn,
   hourStrip,
-  middleOf,
   rankedList,
   rankedRows,
   scaleBar,
   scorePins,
   spotColours,
-  spotsOf,
+  tapMiddleOf,
 } from './support/chart.js';
 import { expect, test } from './support/fixtures.js';
+import { spotsOf } from './support/spots.js';
+import { doubleTap, fingersOn, middleOf } from './support/touch.js';
 
 const GREY = '#A7B1BC';
-
-const heading = (page, name) => page.getByRole('heading', { name });
 
 const openChart = async (page, preferences) => {
   await openApp(page, '/chart', preferences);
@@ -183,9 +181,7 @@ test('the chart pinches, double-taps, wheels and flings, and leads on to the nex
   await expectAccessible(page);
   await page.getByRole('radio', { name: 'Charlotte Harbor' }).click();
   await expect(chart(page)).toContainText('Pine Island Sound');
-  await chartAtRest(page);
-  const pin = await middleOf(scorePins(page).first());
-  await page.touchscreen.tap(pin.x, pin.y);
+  await tapMiddleOf(page, scorePins(page).first());
   await expect(button(page, 'Set as home water')).toBeVisible();
 });
 

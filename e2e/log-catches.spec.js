@@ -1,14 +1,19 @@
-import { button, expectAccessible, shownText } from './support/app.js';
+import { plainPicture } from '@grassline/dev/pictures.js';
+import {
+  button,
+  choice,
+  cutOffApi,
+  expectAccessible,
+  selectField,
+  shownText,
+} from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 import {
   cameraPhoto,
   catchRows,
-  choice,
   choosePhoto,
-  cutOffApi,
   POINT_PINELLAS,
   recordsOnServer,
-  selectField,
 } from './support/log.js';
 import { openAsMember } from './support/members.js';
 
@@ -217,4 +222,29 @@ test.describe('on a phone in Denver', () => {
     await expectPhotoIn(catchRows(secondPhone, 'Seatrout'));
     await secondPhone.close();
   });
+});
+
+test('a photo that the first release stored in the browser is shown', async ({ page, stack }) => {
+  const { member } = await openEmptyLog(page, stack);
+  await cutOffApi(page);
+  const thumbnail = await plainPicture('teal', 320, 240).jpeg().toBuffer();
+
+  await page.evaluate(
+    ([userId, bytes]) => {
+      localStorage[`v1/log/${userId}/catches/c`] = `{"photo":{"name":"1_a"},"edits":[{"id":"e",
+        "fields":{"species":"snook","caught_at":"2027-01-02T12:00:00.000Z","lat":27.76,"lon":-82.63}}]}`;
+      const opening = indexedDB.open('grassline-photos', 1);
+      opening.onupgradeneeded = () => opening.result.createObjectStore('photos');
+      return new Promise((resolve) => {
+        opening.onsuccess = () => {
+          const writing = opening.result.transaction('photos', 'readwrite');
+          writing.objectStore('photos').put(new Uint8Array(bytes), [userId, '1_a.thumbnail.jpg']);
+          writing.oncomplete = () => resolve();
+        };
+      });
+    },
+    [member.user.id, [...thumbnail]],
+  );
+  await page.reload();
+  await expectPhotoIn(catchRows(page, 'Snook'));
 });

@@ -1,18 +1,18 @@
 import { createMember } from '@grassline/dev/logins.js';
 import { seedSampleLog } from '@grassline/dev/sample-log.js';
-import { button, expectAccessible, openApp, openTab, shownText } from './support/app.js';
-import { expect, test } from './support/fixtures.js';
 import {
-  catchRows,
+  button,
   choice,
   cutOffApi,
-  POINT_PINELLAS,
-  recordsOnServer,
+  expectAccessible,
+  openApp,
+  openTab,
   selectField,
-} from './support/log.js';
+  shownText,
+} from './support/app.js';
+import { expect, test } from './support/fixtures.js';
+import { catchRows, POINT_PINELLAS, recordsOnServer } from './support/log.js';
 import { openAsMember } from './support/members.js';
-
-const buttonLike = (page, name) => page.getByRole('button', { name });
 
 test.describe('on the water', () => {
   test.use({ geolocation: POINT_PINELLAS, permissions: ['geolocation'] });
@@ -63,7 +63,7 @@ test.describe('on the water', () => {
 
     await openTab(page, 'Catches');
     await logInThreeTaps('Seatrout');
-    await buttonLike(page, /Badge earned Slam/i).click();
+    await button(page, /Badge earned Slam/i).click();
     await expect(slam).toContainText('Earned Jan 13, 2027');
     await expectAccessible(page);
     await page.reload();
@@ -72,8 +72,8 @@ test.describe('on the water', () => {
 
     await openTab(page, 'Trips');
     await expectAccessible(page);
-    await buttonLike(page, /Under way 4 catches/).click();
-    await expect(buttonLike(page, /John.s Pass Bridge Bridge · 0 catches/)).toBeVisible();
+    await button(page, /Under way 4 catches/).click();
+    await expect(button(page, /John.s Pass Bridge Bridge · 0 catches/)).toBeVisible();
     await expectAccessible(page);
     await button(page, 'End trip').click();
     await expect.poll(() => stored('trips')).toMatchObject([{ ended_at: expect.any(String) }]);
@@ -143,7 +143,7 @@ test('a long log reaches a new phone, filters, and shows its gear and patterns',
   await page.clock.fastForward(20_000);
   await expect(shownText(page, '100 catches')).toBeVisible();
   await expectAccessible(page);
-  expect(await buttonLike(page, / tide, /).count()).toBeLessThan(40);
+  expect(await button(page, / tide, /).count()).toBeLessThan(40);
 
   await button(page, 'Species').click();
   await page.getByRole('radio', { name: /^Redfish/ }).click();
@@ -163,16 +163,16 @@ test('a long log reaches a new phone, filters, and shows its gear and patterns',
   await expect(shownText(page, `${mostAtOneSpot} of 100 catches`)).toBeVisible();
 
   await openTab(page, 'Gear');
-  await buttonLike(page, /^Gold spoon/).click();
+  await button(page, /^Gold spoon/).click();
   await page.getByLabel('Name').fill('Weedless spoon');
   await button(page, 'Back').click();
   await button(page, 'Keep editing').click();
   await expectAccessible(page);
   await button(page, 'Save gear').click();
-  await buttonLike(page, /^Skinny Dipper/).click();
+  await button(page, /^Skinny Dipper/).click();
   await button(page, 'Delete boat').click();
   await button(page, 'Delete').click();
-  await expect(buttonLike(page, /^Weedless spoon/)).toBeVisible();
+  await expect(button(page, /^Weedless spoon/)).toBeVisible();
   await expectAccessible(page);
   await expect.poll(() => recordsOnServer(stack, member, 'boats')).toEqual([]);
 
@@ -180,7 +180,7 @@ test('a long log reaches a new phone, filters, and shows its gear and patterns',
   await choice(page, 'Redfish').click();
   const onRising = redfish.filter(({ conditions }) => conditions.tide_phase === 'rising');
   await expect(page.getByRole('img', { name: `Rising: ${onRising.length} catch` })).toBeVisible();
-  await expect(buttonLike(page, /^Redfish/)).toContainText(
+  await expect(button(page, /^Redfish/)).toContainText(
     `${Math.max(...redfish.map((fish) => fish.length_in))} in`,
   );
   await expectAccessible(page);

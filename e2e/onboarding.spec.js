@@ -1,16 +1,15 @@
-import { button, doubleTap, expectAccessible } from './support/app.js';
+import { button, expectAccessible } from './support/app.js';
+import { chartTab } from './support/chart.js';
 import { expect, test } from './support/fixtures.js';
+import { doubleTap, fingersOn } from './support/touch.js';
 
 const step = (page, number) => page.getByRole('img', { name: `Step ${number} of 3` });
-const chartTab = (page) => page.getByRole('tab', { name: 'Chart', selected: true });
 
 const swipeLeft = async (page) => {
-  const devTools = await page.context().newCDPSession(page);
-  const touch = (type, touchPoints) =>
-    devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
-  await touch('touchStart', [{ x: 310, y: 200 }]);
-  for (let x = 290; x > 0; x -= 20) await touch('touchMove', [{ x, y: 200 }]);
-  await touch('touchEnd', []);
+  const finger = await fingersOn(page);
+  await finger.down({ x: 310, y: 200 });
+  await finger.slide([{ x: 10, y: 200 }], 15);
+  await finger.up();
 };
 
 test('onboarding paints first, survives being closed half-way, and never returns', async ({

@@ -1,18 +1,19 @@
-import { randomUUID } from 'node:crypto';
 import { createMember } from '@grassline/dev/logins.js';
 import {
   button,
-  doubleTap,
+  choice,
   expectAccessible,
   heading,
   openApp,
   openTab,
   shownText,
 } from './support/app.js';
+import { chartTab, hourStrip } from './support/chart.js';
 import { expect, test } from './support/fixtures.js';
-import { catchRows, choice } from './support/log.js';
+import { catchRows, putCatch } from './support/log.js';
 import { openAsMember } from './support/members.js';
 import { findSpot } from './support/spots.js';
+import { doubleTap } from './support/touch.js';
 
 // By NOAA's constants, St. Petersburg is at 0.14 ft at 7 AM, and falls to −0.53 ft at 9:29.
 const ST_PETERSBURG = '8726520';
@@ -24,19 +25,15 @@ const isCityFlat = (spot) => spot.type === 'flat' && spot.nearest_station_id ===
 test('Pro sees what is behind a flat’s score, then where to launch', async ({ page, stack }) => {
   stack.standIns.weather.setWind({ mph: 18, fromDeg: 90 });
   await stack.context.services.weather.refresh();
-  const flat = await findSpot(stack, isCityFlat);
+  const flat = await findSpot(page, isCityFlat);
   const member = await createMember(stack);
   for (const minute of [10, 20, 30]) {
-    await page.request.put(`/catches/${randomUUID()}`, {
-      headers: { authorization: `Bearer ${member.token}` },
-      data: {
-        species: 'trout',
-        caught_at: `2027-01-09T10:${minute}:00Z`,
-        lat: flat.lat,
-        lon: flat.lon,
-        spot_id: flat.id,
-      },
-      failOnStatusCode: true,
+    await putCatch(page, member, {
+      species: 'trout',
+      caught_at: `2027-01-09T10:${minute}:00Z`,
+      lat: flat.lat,
+      lon: flat.lon,
+      spot_id: flat.id,
     });
   }
   await openAsMember(page, stack, { member, path: `/spot/${flat.id}` });
@@ -46,8 +43,8 @@ test('Pro sees what is behind a flat’s score, then where to launch', async ({ 
   await expect(factor(page, '3 of your catches here came on a falling tide. 6 of')).toBeVisible();
   await expect(catchRows(page, 'Seatrout')).toHaveCount(3);
 
-  await page.getByRole('slider', { name: 'Hour' }).press('ArrowRight');
-  await page.getByRole('slider', { name: 'Hour' }).press('ArrowRight');
+  await hourStrip(page).press('ArrowRight');
+  await hourStrip(page).press('ArrowRight');
   await expect(factor(page, 'Tide: Turning, −0.5 ft. 0 of 30 points')).toBeVisible();
   await expect(shownText(page, 'The predicted tide is below 0 ft')).toBeVisible();
   await expectAccessible(page);
@@ -82,7 +79,7 @@ test('Pro sees what is behind a flat’s score, then where to launch', async ({ 
 
 test('a guest learns how to reach a pier, and that another is gone', async ({ page, stack }) => {
   await stack.context.services.weather.refresh();
-  const open = await findSpot(stack, ({ type, shore }) => type === 'pier' && shore?.parking);
+  const open = await findSpot(page, ({ type, shore }) => type === 'pier' && shore?.parking);
   await openApp(page, `/spot/${open.id}`, { access: 'shore', region: 'naples' });
 
   await expect(heading(page, 'On foot')).toBeVisible();
@@ -93,7 +90,7 @@ test('a guest learns how to reach a pier, and that another is gone', async ({ pa
   await expect(factor(page, /points$/)).toHaveCount(0);
   await expectAccessible(page);
 
-  const gone = await findSpot(stack, ({ status }) => status?.state === 'destroyed');
+  const gone = await findSpot(page, ({ status }) => status?.state === 'destroyed');
   await page.goto(`/spot/${gone.id}`);
   await expect(page.getByRole('alert')).toContainText(/Last reported destroyed.+20\d\d/);
   await expect(shownText(page, 'No open public access from land')).toBeVisible();
@@ -102,7 +99,7 @@ test('a guest learns how to reach a pier, and that another is gone', async ({ pa
   await expect(shownText(page, 'That spot isn’t on the chart')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Open the chart').click();
-  await expect(page.getByRole('tab', { name: 'Chart', selected: true })).toBeVisible();
+  await expect(chartTab(page)).toBeVisible();
 });
 
 test('a home water set as a guest times the window, and follows the account to another browser', async ({
@@ -110,7 +107,7 @@ test('a home water set as a guest times the window, and follows the account to a
   browser,
   stack,
 }) => {
-  const flat = await findSpot(stack, isCityFlat);
+  const flat = await findSpot(page, isCityFlat);
   const login = { email: 'wader@example.com', password: 'knee deep at dawn' };
   const basis = `For your home waters: ${flat.name}`;
 

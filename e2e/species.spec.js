@@ -1,7 +1,7 @@
 import { installTinyModel, photoOf } from '@grassline/dev/stand-ins/species/tiny-model.js';
-import { button, expectAccessible, shownText } from './support/app.js';
+import { button, choice, cutOffApi, expectAccessible, shownText } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
-import { POINT_PINELLAS, choice, choosePhoto, cutOffApi } from './support/log.js';
+import { POINT_PINELLAS, choosePhoto } from './support/log.js';
 import { openAsMember } from './support/members.js';
 
 test.use({ geolocation: POINT_PINELLAS, permissions: ['geolocation'] });

@@ -1,6 +1,14 @@
-import { button, expectAccessible, heading, openApp, openTab, shownText } from './support/app.js';
+import {
+  button,
+  cutOffApi,
+  expectAccessible,
+  heading,
+  openApp,
+  openTab,
+  shownText,
+} from './support/app.js';
+import { hourStrip } from './support/chart.js';
 import { expect, test } from './support/fixtures.js';
-import { cutOffApi } from './support/log.js';
 import { openAsMember } from './support/members.js';
 
 const UNAVAILABLE = 'Advisories unavailable — check official sources';
@@ -114,7 +122,7 @@ test('on a Wednesday, Pro reads the whole report and scrubs Saturday', async ({ 
 
   await bestSpots.first().click();
   await expect(button(page, 'Day: Saturday')).toBeVisible();
-  await page.getByRole('slider', { name: 'Hour' }).press('End');
+  await hourStrip(page).press('End');
   await expect(heading(page, 'At Sat 11 PM')).toBeVisible();
 
   await button(page, 'Day: Saturday').click();

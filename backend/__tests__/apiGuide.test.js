@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
+import { plainPicture } from '@grassline/dev/pictures.js';
 import { startTestStack } from '@grassline/dev/test-stack.js';
 import { RECORD_KINDS } from '@grassline/rules/validation';
 import { isPlainObject, mapValues } from 'es-toolkit';
-import sharp from 'sharp';
 import { callerOn, routesOf } from './support/calls.js';
 
 const guide = readFileSync(new URL('../../docs/api.md', import.meta.url), 'utf8');
@@ -31,8 +31,7 @@ const call = callerOn(() => stack.address);
 
 beforeAll(async () => {
   stack = await startTestStack({ now: '2027-01-09T15:00Z' });
-  const create = { width: 64, height: 48, channels: 3, background: 'peru' };
-  photo = await sharp({ create }).jpeg().toBuffer();
+  photo = await plainPicture('peru', 64, 48).jpeg().toBuffer();
 });
 afterAll(() => stack.stop());
 

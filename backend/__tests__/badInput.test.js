@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 import { createMember } from '@grassline/dev/logins.js';
+import { plainPicture } from '@grassline/dev/pictures.js';
 import { startTestStack } from '@grassline/dev/test-stack.js';
 import { RECORD_FIELDS } from '@grassline/rules/validation';
 import { jest } from '@jest/globals';
 import fc from 'fast-check';
-import sharp from 'sharp';
 import { apiFor, routesOf } from './support/calls.js';
 
 /** Of each kind of fault, for each route. */
@@ -83,8 +83,7 @@ const exportOf = async (member) => {
 
 beforeAll(async () => {
   stack = await startTestStack({ now: '2027-01-09T20:00Z' });
-  const create = { width: 32, height: 32, channels: 3, background: 'teal' };
-  jpeg = await sharp({ create }).jpeg().toBuffer();
+  jpeg = await plainPicture().jpeg().toBuffer();
 
   const member = await createMember(stack);
   const api = apiFor(stack, member);

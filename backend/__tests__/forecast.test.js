@@ -6,7 +6,8 @@ import { readForecast } from '@grassline/rules/forecast';
 import { REGION_CODES } from '@grassline/rules/regions';
 import { MINUTE_MS } from '@grassline/rules/time';
 import request from 'supertest';
-import { startOtherProcess } from './support/otherProcess.js';
+import { bearer } from './support/calls.js';
+import { startForkedTwin } from './support/twins.js';
 
 const SATURDAY_7_10_AM = '2027-01-09T12:10:00Z';
 const ST_PETERSBURG = '8726520';
@@ -21,7 +22,6 @@ let stack;
 let free;
 let pro;
 
-const bearer = (member) => (member ? { Authorization: `Bearer ${member.token}` } : {});
 const get = (path, member) => request(stack.address).get(path).set(bearer(member));
 const read = async (path, member) => (await get(path, member).expect(200)).body;
 const save = (member, kind, fields) =>
@@ -242,7 +242,7 @@ describe('processes in other time zones, on the same database', () => {
   beforeAll(async () => {
     stack.clock.set(SATURDAY_7_10_AM);
     const zones = ['America/Los_Angeles', 'Asia/Tokyo'];
-    others = await Promise.all(zones.map((TZ) => startOtherProcess(stack, { TZ })));
+    others = await Promise.all(zones.map((TZ) => startForkedTwin(stack, { TZ })));
     addresses = others.map(({ address }) => address);
   });
   afterAll(() => Promise.all(others.map((other) => other.stop())));
@@ -275,17 +275,18 @@ describe('processes in other time zones, on the same database', () => {
   });
 
   test('see a new forecast soon, and answer all the while it arrives', async () => {
-    const untilBlowing = async (address) => {
-      const { body } = await request(address).get('/scores?region=sarasota').expect(200);
-      return body.current.weather.every((cell) => cell.wind_mph === 40)
-        ? body
-        : untilBlowing(address);
+    const path = '/scores?region=sarasota';
+    const readUntil = async (address, check) => {
+      const { body } = await request(address).get(path).expect(200);
+      return check(body) ? body : readUntil(address, check);
     };
-    const [, here, there] = await Promise.all([
-      blow({ mph: 40, fromDeg: 315 }),
-      untilBlowing(stack.address),
-      untilBlowing(addresses[0]),
-    ]);
+    const isBlowing = ({ current }) => current.weather.every((cell) => cell.wind_mph === 40);
+    const readers = [stack.address, addresses[0]].map((address) => readUntil(address, isBlowing));
+    await Promise.all([blow({ mph: 40, fromDeg: 315 }), ...readers]);
+
+    // For up to a second, the other process may date the last cell's wind by an earlier cell's.
+    const here = await read(path);
+    const there = await readUntil(addresses[0], (body) => body.computed_at === here.computed_at);
     expect(there).toEqual(here);
     expect((await read(REPORT, free)).headline).toBe(
       'Gale-force northwest wind to 40 mph: stay off the water',

@@ -6,17 +6,15 @@ import { createAtlas } from '@grassline/rules/spots';
 import { toIso } from '@grassline/rules/time';
 import { RECORD_FIELDS, RECORD_KINDS } from '@grassline/rules/validation';
 import { jest } from '@jest/globals';
+import times from 'es-toolkit/compat/times';
 import fc from 'fast-check';
 import supertest from 'supertest';
-import { apiFor, startTwin, times } from './support/calls.js';
+import { apiFor } from './support/calls.js';
+import { startTwin } from './support/twins.js';
 
 const flat = atlas.spots.find(({ type }) => type === 'flat');
-const FISH = {
-  species: 'snook',
-  caught_at: '2027-01-09T12:00:00.000Z',
-  lat: 27.7606,
-  lon: -82.6269,
-};
+const BY_ST_PETE_STATION = { lat: 27.7606, lon: -82.6269 };
+const FISH = { species: 'snook', caught_at: '2027-01-09T12:00:00.000Z', ...BY_ST_PETE_STATION };
 const VALID = {
   catches: FISH,
   trips: { started_at: '2027-01-09T11:00:00Z' },
@@ -215,7 +213,7 @@ test('generated values are stored whole or rejected, and never fail the others i
 test('a reader that follows its cursor misses nothing that two API processes write at once', async () => {
   const second = await startTwin(stack);
   const apis = [api, apiFor(second, member)];
-  const ids = Array.from({ length: 40 }, () => randomUUID());
+  const ids = times(40, () => randomUUID());
 
   let isWriting = true;
   const writes = Promise.all(

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 import { createMember } from '@grassline/dev/logins.js';
+import { plainPicture } from '@grassline/dev/pictures.js';
 import { startTestStack } from '@grassline/dev/test-stack.js';
 import { DAY_MS } from '@grassline/rules/time';
 import sharp from 'sharp';
@@ -23,8 +24,6 @@ beforeEach(async () => {
 });
 afterAll(() => stack.stop());
 
-const picture = (background, width = 40, height = 30) =>
-  sharp({ create: { width, height, channels: 3, background } });
 const upload = (bytes, part = 'photo') => api.post('/media').attach(part, bytes, 'fish.jpg');
 const keyOf = async (image) => (await upload(await image.toBuffer()).expect(200)).body.photo_key;
 const keysOnDisk = async () => {
@@ -33,7 +32,7 @@ const keysOnDisk = async () => {
 };
 
 test('a photo is stored once, upright, bounded and without its position', async () => {
-  const original = picture('teal', 2400, 1200)
+  const original = plainPicture('teal', 2400, 1200)
     .withMetadata({ orientation: 6 })
     .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '27/1 45/1 36/1' } })
     .jpeg();
@@ -51,7 +50,7 @@ test('a photo is stored once, upright, bounded and without its position', async 
 });
 
 test('only its owner reads a photo or puts it on a catch', async () => {
-  const key = await keyOf(picture('red').png());
+  const key = await keyOf(plainPicture('red').png());
   const other = apiFor(stack, await createMember(stack));
   await other.get(`/media/${key}`).expect(404);
   await other
@@ -63,7 +62,7 @@ test('only its owner reads a photo or puts it on a catch', async () => {
 });
 
 test('an upload is judged by its bytes, its size and its pixels', async () => {
-  const jpeg = await picture('red').jpeg().toBuffer();
+  const jpeg = await plainPicture('red').jpeg().toBuffer();
   const vast = Buffer.from(jpeg);
   const frameHeader = vast.indexOf(Buffer.from([0xff, 0xc0]));
   [5, 7].forEach((offset) => vast.writeUInt16BE(20_000, frameHeader + offset));
@@ -82,7 +81,7 @@ test('an upload is judged by its bytes, its size and its pixels', async () => {
 
 test('a photo goes with its last catch, and one that no catch claims is swept', async () => {
   const [shared, kept, abandoned] = await Promise.all(
-    ['red', 'green', 'blue'].map((color) => keyOf(picture(color).webp())),
+    ['red', 'green', 'blue'].map((color) => keyOf(plainPicture(color).webp())),
   );
   const ids = [randomUUID(), randomUUID(), randomUUID()];
   for (const [i, key] of [shared, shared, kept].entries()) {

@@ -9,6 +9,7 @@ import sharp from 'sharp';
 import request from 'supertest';
 import { createSpeciesIdentifier } from '../providers/species/index.js';
 import { createShortQueue } from '../providers/species/shortQueue.js';
+import { apiFor } from './support/calls.js';
 
 let folder;
 
@@ -31,8 +32,7 @@ describe('POST /ai/species, on a tiny model that knows colours', () => {
 
   afterAll(() => stack.stop());
 
-  const post = (route, { token }) =>
-    request(stack.address).post(route).auth(token, { type: 'bearer' });
+  const post = (route, caller) => apiFor(stack, caller).post(route);
 
   const upload = async (photo, owner = member) =>
     (await post('/media', owner).attach('photo', photo, 'catch.jpg')).body;
@@ -132,10 +132,7 @@ test.each([
   });
   const { token, user } = await createMember(stack);
   const photoKey = await stack.context.services.media.store(user.id, await photoOf('snook'));
-  const reply = await request(stack.address)
-    .post('/ai/species')
-    .auth(token, { type: 'bearer' })
-    .send({ photo_key: photoKey });
+  const reply = await apiFor(stack, { token }).post('/ai/species').send({ photo_key: photoKey });
   await stack.stop();
   expect([reply.status, reply.text]).toEqual([status, expect.stringMatching(body)]);
 });

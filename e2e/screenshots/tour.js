@@ -1,10 +1,10 @@
 /** `npm run screenshots`: walks through the app and writes the pictures of the README and the guide. */
 import { createMember } from '@grassline/dev/logins.js';
 import { seedSampleLog } from '@grassline/dev/sample-log.js';
-import { button, heading, openTab } from '../support/app.js';
+import { button, choice, heading, openTab } from '../support/app.js';
 import { chartAtRest, rankedRows, scorePins } from '../support/chart.js';
 import { test } from '../support/fixtures.js';
-import { catchRows, choice, POINT_PINELLAS } from '../support/log.js';
+import { catchRows, POINT_PINELLAS } from '../support/log.js';
 import { openAsMember } from '../support/members.js';
 import { findSpot } from '../support/spots.js';
 import { capture, writeRow } from './pictures.js';
@@ -116,7 +116,7 @@ test('the pictures in the docs', async ({ page, stack }) => {
   await openAsMember(page, stack, { member });
   rows.today = await today(page);
   rows.chart = await chart(page);
-  rows.places = await places(page, await findSpot(stack, ({ name }) => name === SPOT_NAME));
+  rows.places = await places(page, await findSpot(page, ({ name }) => name === SPOT_NAME));
 
   // The log comes last, so that the scores pictured have no personal points in them.
   await seedSampleLog(stack, member);

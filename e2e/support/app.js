@@ -1,10 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
-const DOUBLE_TAP_GAP_MS = 200;
-// The page's clock can only be paused at a time that it has not reached yet.
-const PAUSE_AHEAD_MS = 10_000;
-
 /** Opens the app as someone who has been through onboarding. */
 export const openApp = async (page, path = '/', preferences = {}) => {
   await page.addInitScript(
@@ -20,23 +16,29 @@ export const button = (page, name) => page.getByRole('button', { name, exact: tr
 
 export const heading = (page, name) => page.getByRole('heading', { name, exact: true });
 
-/** Two taps in one place, as far apart as a thumb makes them. */
-export const doubleTap = async (page, control) => {
-  await control.hover();
-  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + PAUSE_AHEAD_MS);
-  for (let taps = 0; taps < 2; taps++) {
-    await page.mouse.down();
-    await page.mouse.up();
-    await page.clock.runFor(DOUBLE_TAP_GAP_MS);
-  }
-  await page.clock.resume();
-};
+export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
+
+export const choice = (page, name) => page.getByRole('radio', { name, exact: true });
+
+/** A field whose value is chosen in a sheet, such as Time or Gear. */
+export const selectField = (page, label) =>
+  page.getByRole('button', { name: new RegExp(`^${label}: `) });
 
 export const openTab = (page, name) => page.getByRole('tab', { name, exact: true }).click();
 
 /** Text on the screen in front. Screens behind it stay in the page, hidden from screen readers. */
 export const shownText = (page, text) =>
   page.getByText(text).and(page.locator(':not([aria-hidden=true] *)')).filter({ visible: true });
+
+/** Takes away the signal, while the app's own files still load. Returns the way to restore it. */
+export const cutOffApi = async (page) => {
+  const refuse = (route) =>
+    ['xhr', 'fetch'].includes(route.request().resourceType())
+      ? route.abort('internetdisconnected')
+      : route.fallback();
+  await page.route('**', refuse);
+  return () => page.unroute('**', refuse);
+};
 
 export const expectAccessible = async (page) => {
   await page.evaluate(() =>

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
+import { middleOf } from './touch.js';
 
-const FRAME_S = 1 / 60;
-
+export const chartTab = (page) => page.getByRole('tab', { name: 'Chart', selected: true });
 export const chart = (page) => page.getByRole('img', { name: /^Chart of .* with \d/ });
 export const hourStrip = (page) => page.getByRole('slider', { name: 'Hour' });
 export const scorePins = (page) => chart(page).getByTestId('score-pin');
@@ -23,11 +23,6 @@ export const spotColours = (page) =>
         return { ...drawn, [fill]: (drawn[fill] ?? '') + path.getAttribute('d') };
       }, {}),
     );
-
-export const middleOf = async (locator) => {
-  const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
-};
 
 /** Waits until the chart has stopped, and has been drawn afresh for where it stopped. */
 export const chartAtRest = (page) =>
@@ -53,42 +48,11 @@ export const chartAtRest = (page) =>
     )
     .toBe(true);
 
-/** Real touch input, timed as if at 60 frames a second however slowly the machine delivers it. */
-export const fingersOn = async (page) => {
-  const session = await page.context().newCDPSession(page);
-  let timestamp = 0;
-  let points = [];
-  const send = (type, moved, frames = 1) => {
-    points = moved;
-    timestamp += frames * FRAME_S;
-    const touchPoints = points.map((point, id) => ({ ...point, id }));
-    return session.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp });
-  };
-
-  return {
-    down: (...at) => {
-      timestamp = Math.max(timestamp, Date.now() / 1000);
-      return send('touchStart', at);
-    },
-    slide: async (targets, steps = 8) => {
-      const starts = points;
-      for (let step = 1; step <= steps; step++) {
-        const partWay = ({ x, y }, i) => ({
-          x: x + ((targets[i].x - x) * step) / steps,
-          y: y + ((targets[i].y - y) * step) / steps,
-        });
-        await send('touchMove', starts.map(partWay));
-      }
-    },
-    up: () => send('touchEnd', []),
-  };
-};
-
 /** The middle of one of the hour strip's bars. */
 export const hourBar = (page, slot) => middleOf(hourStrip(page).getByTestId('hour-bar').nth(slot));
 
-/** The properties of a region's spots, as the server lists them. */
-export const spotsOf = async (page, region = 'tampa_bay') => {
-  const { features } = await (await page.request.get(`/spots?region=${region}`)).json();
-  return features.map(({ properties }) => properties);
+export const tapMiddleOf = async (page, locator) => {
+  await chartAtRest(page);
+  const { x, y } = await middleOf(locator);
+  await page.touchscreen.tap(x, y);
 };

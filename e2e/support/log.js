@@ -1,4 +1,5 @@
-import sharp from 'sharp';
+import { randomUUID } from 'node:crypto';
+import { plainPicture } from '@grassline/dev/pictures.js';
 import { button } from './app.js';
 
 /** On the grass off Point Pinellas, as Playwright's `geolocation`. */
@@ -11,7 +12,7 @@ const exifDegrees = (degrees) => `${Math.round(Math.abs(degrees) * 10_000)}/1000
  * @param {{ time?: string, place?: typeof POINT_PINELLAS }} tags - `time` is such as `2026:12:05 07:30:00`
  */
 export const cameraPhoto = ({ time, place } = {}) =>
-  sharp({ create: { width: 800, height: 600, channels: 3, background: '#C8743C' } })
+  plainPicture('#C8743C', 800, 600)
     .withExif({
       IFD2: time ? { DateTimeOriginal: time } : {},
       IFD3: place
@@ -35,24 +36,8 @@ export const choosePhoto = async (page, buffer) => {
   await chooser.setFiles({ name: 'catch.jpg', mimeType: 'image/jpeg', buffer });
 };
 
-export const choice = (page, name) => page.getByRole('radio', { name, exact: true });
-
-/** A field whose value is chosen in a sheet, such as Time or Gear. */
-export const selectField = (page, label) =>
-  page.getByRole('button', { name: new RegExp(`^${label}: `) });
-
 export const catchRows = (page, species) =>
   page.getByRole('button', { name: new RegExp(`^(Photo )?(Personal best )?${species} `) });
-
-/** Takes away the signal, while the app's own files still load. Returns the way to restore it. */
-export const cutOffApi = async (page) => {
-  const refuse = (route) =>
-    ['xhr', 'fetch'].includes(route.request().resourceType())
-      ? route.abort('internetdisconnected')
-      : route.fallback();
-  await page.route('**', refuse);
-  return () => page.unroute('**', refuse);
-};
 
 /** The first page of a member's records of one kind, as the API gives them. */
 export const recordsOnServer = async (stack, { token }, kind) => {
@@ -60,4 +45,15 @@ export const recordsOnServer = async (stack, { token }, kind) => {
     headers: { authorization: `Bearer ${token}` },
   });
   return (await reply.json()).items.filter((record) => !record.deleted);
+};
+
+/** Logs a catch through the API, as another phone would. Returns its id. */
+export const putCatch = async (page, { token }, fields) => {
+  const id = randomUUID();
+  await page.request.put(`/catches/${id}`, {
+    headers: { authorization: `Bearer ${token}` },
+    data: fields,
+    failOnStatusCode: true,
+  });
+  return id;
 };

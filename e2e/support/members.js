@@ -1,6 +1,6 @@
 import { createMember } from '@grassline/dev/logins.js';
 import { expect } from '@playwright/test';
-import { openApp } from './app.js';
+import { field, openApp } from './app.js';
 
 /** Signs the page in once, so that a sign-out still holds after a reload. */
 const seedSession = (page, { token, refresh_token, user: { checked_at: checkedAt, ...user } }) =>
@@ -29,8 +29,6 @@ export const openAsMember = async (page, stack, { plan, path, preferences, membe
   await openApp(page, path, { region: angler.user.region, ...preferences });
   return angler;
 };
-
-export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
 /** Fills in Create account or Sign in, whichever is showing, with the keyboard alone. */
 export const submitLogin = async (page, { email, password }) => {

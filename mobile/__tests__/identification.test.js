@@ -5,7 +5,8 @@ import { jest } from '@jest/globals';
 import { identifyPhoto } from '../store/identification.js';
 import { connectionChanged } from '../store/lifecycle.js';
 import { newPhotoName, photoFileOf } from '../store/logbook/photoFiles.js';
-import { OFFLINE, startLogPhone } from './support/logPhone.js';
+import { startLogPhone } from './support/logPhone.js';
+import { OFFLINE } from './support/signals.js';
 
 let stack;
 let phone;

@@ -9,7 +9,8 @@ import {
   selectTrips,
   selectUnsentCount,
 } from '../store/logbook/index.js';
-import { LOSES_REPLIES, OFFLINE, onServer, startOfflinePhone } from './support/logPhone.js';
+import { onServer, startOfflinePhone } from './support/logPhone.js';
+import { LOSES_REPLIES, OFFLINE } from './support/signals.js';
 
 const SELECTORS = { catches: selectCatches, trips: selectTrips, gear: selectGear };
 const KINDS = Object.keys(SELECTORS);

@@ -3,10 +3,10 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 import { createMember } from '@grassline/dev/logins.js';
+import { plainPicture } from '@grassline/dev/pictures.js';
 import { startTestStack } from '@grassline/dev/test-stack.js';
 import { DAY_MS } from '@grassline/rules/time';
 import { jest } from '@jest/globals';
-import sharp from 'sharp';
 import {
   deleteRecord,
   eraseLocalLog,
@@ -20,7 +20,8 @@ import {
   uploadPhoto,
 } from '../store/logbook/index.js';
 import * as fileSystem from './support/fileSystem.js';
-import { LOSES_REPLIES, OFFLINE, ONLINE, onServer, startOfflinePhone } from './support/logPhone.js';
+import { onServer, startOfflinePhone } from './support/logPhone.js';
+import { LOSES_REPLIES, OFFLINE, ONLINE } from './support/signals.js';
 
 jest.unstable_mockModule('expo-file-system', () => fileSystem);
 jest.unstable_mockModule('react-native', () => ({ Platform: { OS: 'ios' } }));
@@ -45,9 +46,7 @@ const forUploads = (signal) => (request) => (request.url === '/media' ? signal :
 
 const pickAndKeep = async (phone, background = 'teal') => {
   await mkdir(onDisk('cache'), { recursive: true });
-  await sharp({ create: { width: 40, height: 30, channels: 3, background } }).toFile(
-    path.join(disk, 'cache/picked.jpg'),
-  );
+  await plainPicture(background).toFile(path.join(disk, 'cache/picked.jpg'));
   const { href } = onDisk('cache/picked.jpg');
   return phone.dispatch(keepPhoto({ full: href, thumbnail: href }));
 };

@@ -15,8 +15,9 @@ import {
   syncNow,
 } from '../store/logbook/index.js';
 import { logIn, logOut, selectUserId } from '../store/session/index.js';
-import { LOSES_REPLIES, OFFLINE, ONLINE, onServer, startOfflinePhone } from './support/logPhone.js';
+import { onServer, startOfflinePhone } from './support/logPhone.js';
 import { stateReached } from './support/phone.js';
+import { LOSES_REPLIES, OFFLINE, ONLINE } from './support/signals.js';
 
 const [flat, otherFlat] = atlas.spots.filter(({ type }) => type === 'flat');
 

@@ -3,7 +3,6 @@ import { createMember } from '@grassline/dev/logins.js';
 import { createLocalBilling } from '@grassline/dev/stand-ins/billing/localBilling.js';
 import { startTestStack } from '@grassline/dev/test-stack.js';
 import { DAY_MS, HOUR_MS } from '@grassline/rules/time';
-import axios, { AxiosError } from 'axios';
 import { createHttpClient, isUnreachable } from '../services/http/client.js';
 import { createStorage } from '../services/storage.js';
 import { checkClock, resume } from '../store/lifecycle.js';
@@ -21,6 +20,7 @@ import {
 } from '../store/session/slice.js';
 import { restorePurchases, subscribe } from '../store/session/subscription.js';
 import { createDevice, startPhone, stateReached } from './support/phone.js';
+import { answering, LOSES_REPLIES, OFFLINE, ONLINE } from './support/signals.js';
 
 let stack;
 beforeAll(async () => {
@@ -30,24 +30,15 @@ afterAll(() => stack.stop());
 
 const FORECAST_PATH = /^\/(scores|reports|advisories)/;
 
-const noSignal = async (request) => {
-  throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, request);
-};
-const answering = (status) => async (request) => {
-  throw new AxiosError('Failed', AxiosError.ERR_BAD_RESPONSE, request, null, { status });
-};
-const deliver = axios.getAdapter('http');
-const losingTheReply = (request) => deliver(request).then(() => noSignal(request));
-
 /** A phone whose `faults` take over requests by path, or `all` of them, and whose clock can be off. */
 const openPhone = async ({ device = createDevice(), faults = {}, skewMs = 0 } = {}) => {
   const phone = { faults, skewMs, sent: [] };
   const nowMs = () => stack.clock.nowMs() + phone.skewMs;
   const http = createHttpClient(stack.address);
   http.defaults.adapter = (request) => {
-    if (FORECAST_PATH.test(request.url)) return noSignal(request);
+    if (FORECAST_PATH.test(request.url)) return OFFLINE(request);
     phone.sent.push(request.url);
-    return (phone.faults[request.url] ?? phone.faults.all ?? deliver)(request);
+    return (phone.faults[request.url] ?? phone.faults.all ?? ONLINE)(request);
   };
   const ask = async () => 'approve';
   const billing = createLocalBilling({
@@ -95,8 +86,8 @@ describe('an expired token', () => {
   });
 
   test.each([
-    ['no signal', noSignal],
-    ['a lost reply', losingTheReply],
+    ['no signal', OFFLINE],
+    ['a lost reply', LOSES_REPLIES],
     ['a server error', answering(503)],
     ['a rate limit', answering(429)],
     ['a Wi-Fi portal', async () => ({ status: 200, data: '<html>Welcome aboard</html>' })],
@@ -127,7 +118,7 @@ describe('an expired token', () => {
       const phone = await signedInPhone(pat);
       expireAccess();
       phone.faults[path] = (request) =>
-        deliver(request).finally(() => phone.dispatch(openSession(sam)));
+        ONLINE(request).finally(() => phone.dispatch(openSession(sam)));
 
       await expect(phone.http.patch('/me', { region: 'naples' })).rejects.toMatchObject({
         status: 401,
@@ -154,7 +145,7 @@ describe('leaving', () => {
     const { Session } = stack.context.models;
     await Session.destroy(sessionsOf(member));
     const phone = await signedInPhone(member);
-    phone.faults.all = noSignal;
+    phone.faults.all = OFFLINE;
     await phone.dispatch(logOut());
     expect(await Session.count(sessionsOf(member))).toBe(1);
 
@@ -179,7 +170,7 @@ describe('leaving', () => {
   test('the phone is wiped only once the server confirms a deletion, however late', async () => {
     const member = await createMember(stack);
     const phone = await phoneWithBoat(member);
-    for (const fault of [noSignal, losingTheReply]) {
+    for (const fault of [OFFLINE, LOSES_REPLIES]) {
       phone.faults['/account'] = fault;
       expect(await phone.dispatch(deleteAccount()).catch(isUnreachable)).toBe(true);
       expect(storedText(phone)).toContain('Reel Deal');
@@ -216,7 +207,7 @@ describe('the plan', () => {
     expect(daysLeftAt(-8 * DAY_MS)).toBe(7);
     phone.dispatch(resume());
     await phone.reaches(selectPlan, 'free');
-    const offline = await openPhone({ ...phone, faults: { all: noSignal } });
+    const offline = await openPhone({ ...phone, faults: { all: OFFLINE } });
     expect(offline.read(selectPlan)).toBe('free');
   });
 
@@ -227,7 +218,7 @@ describe('the plan', () => {
 
   test('catches up with a purchase that the server missed, for its buyer alone', async () => {
     const member = await createMember(stack, { plan: 'free' });
-    const phone = await signedInPhone(member, { faults: { '/purchases': noSignal } });
+    const phone = await signedInPhone(member, { faults: { '/purchases': OFFLINE } });
     expect(await phone.dispatch(subscribe()).catch(() => phone.read(selectPlan))).toBe('free');
 
     phone.faults = {};
@@ -244,7 +235,7 @@ test('a region chosen offline reaches the account after a restart, and then othe
   const member = await createMember(stack, { region: 'sarasota' });
   const [phone, tablet] = [await signedInPhone(member), await signedInPhone(member)];
   expect(phone.read(selectRegion)).toBe('sarasota');
-  phone.faults.all = noSignal;
+  phone.faults.all = OFFLINE;
   phone.dispatch(regionChosen('naples'));
 
   const restarted = await openPhone({ device: phone.device });

@@ -1,3 +1,4 @@
+import times from 'es-toolkit/compat/times';
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import { badgeProgress } from '../badges/index.js';
@@ -160,7 +161,6 @@ describe('badges', () => {
       },
       atlas,
     );
-  const times = (length, make) => Array.from({ length }, (_, i) => make(i));
   const each = (field, values) => values.map((value) => ({ [field]: value }));
   const under = (field, values) => each('conditions', each(field, values));
 

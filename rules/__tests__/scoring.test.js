@@ -48,7 +48,7 @@ describe('personal bias', () => {
     light: 'day',
     ...overrides,
   });
-  const times = (count, overrides) => Array(count).fill(moment(overrides));
+  const catchesOf = (count, overrides) => Array(count).fill(moment(overrides));
   const weightAt = (log, spotId, overrides) =>
     strongestWeight(weightsAtSpot(learnBias(log), spotId), moment(overrides));
 
@@ -58,18 +58,18 @@ describe('personal bias', () => {
     [5, 10],
     [40, 10],
   ])('%i catches weigh %s', (count, weight) => {
-    expect(weightAt(times(count), 'anywhere')?.weight).toBe(weight);
+    expect(weightAt(catchesOf(count), 'anywhere')?.weight).toBe(weight);
   });
 
   test('only the commonest tide counts, and weights never add up', () => {
-    const log = [...times(4, { tidePhase: 'rising', light: 'dawn' }), ...times(5)];
+    const log = [...catchesOf(4, { tidePhase: 'rising', light: 'dawn' }), ...catchesOf(5)];
     expect(weightAt(log, 'anywhere', { tidePhase: 'rising' })).toBeNull();
     expect(weightAt(log, 'anywhere', { tidePhase: 'rising', light: 'dusk' }).weight).toBe(8);
     expect(weightAt(log, 'anywhere', { light: 'dusk' }).weight).toBe(10);
   });
 
   test('a spot’s own weights replace the overall ones', () => {
-    const log = [...times(5, { spotId: 'bayou' }), ...times(9, { tidePhase: 'rising' })];
+    const log = [...catchesOf(5, { spotId: 'bayou' }), ...catchesOf(9, { tidePhase: 'rising' })];
     expect(weightAt(log, 'bayou', { tidePhase: 'rising' })).toBeNull();
     expect(explainWeight(weightAt(log, 'bayou'))).toBe(
       '5 of your catches here came on a falling tide',

@@ -2,8 +2,9 @@ import { createMember } from '@grassline/dev/logins.js';
 import { startTestStack } from '@grassline/dev/test-stack.js';
 import { MINUTE_MS } from '@grassline/rules/time';
 import { jest } from '@jest/globals';
+import times from 'es-toolkit/compat/times';
 import request from 'supertest';
-import { callerOn, mailTo, statusesOf, times } from '../support/calls.js';
+import { callerOn, mailTo, statusesOf } from '../support/calls.js';
 
 const password = 'a good password';
 

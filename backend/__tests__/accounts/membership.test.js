@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { readdir } from 'node:fs/promises';
 import { createMember } from '@grassline/dev/logins.js';
+import { plainPicture } from '@grassline/dev/pictures.js';
 import { writeProof } from '@grassline/dev/stand-ins/billing/proofs.js';
 import { startTestStack } from '@grassline/dev/test-stack.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toIso } from '@grassline/rules/time';
 import { jest } from '@jest/globals';
-import sharp from 'sharp';
-import { callerOn, runJob, startTwin, statusesOf, times } from '../support/calls.js';
+import times from 'es-toolkit/compat/times';
+import { callerOn, runJob, statusesOf } from '../support/calls.js';
+import { startTwin } from '../support/twins.js';
 
 let stack;
 const call = callerOn(() => stack.address);
@@ -129,7 +131,7 @@ describe('export and deletion', () => {
   const createFullMember = async () => {
     const member = await createMember(stack, { plan: 'free' });
     const at = toIso(stack.clock.nowMs() - HOUR_MS);
-    const picture = sharp({ create: { width: 64, height: 64, channels: 3, background: 'teal' } });
+    const picture = plainPicture();
     const upload = call('POST /media', undefined, member);
     const { body: photo } = await upload.attach('photo', await picture.jpeg().toBuffer(), 'a.jpg');
     const { body: spots } = await call('GET /spots?region=naples');

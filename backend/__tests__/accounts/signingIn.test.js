@@ -1,7 +1,9 @@
 import { createMember, seedLogins } from '@grassline/dev/logins.js';
 import { startTestStack } from '@grassline/dev/test-stack.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@grassline/rules/time';
-import { callerOn, mailTo, runJob, startTwin, statusesOf, times } from '../support/calls.js';
+import times from 'es-toolkit/compat/times';
+import { callerOn, mailTo, runJob, statusesOf } from '../support/calls.js';
+import { startTwin } from '../support/twins.js';
 
 const password = 'a good password';
 

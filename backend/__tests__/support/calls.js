@@ -1,4 +1,3 @@
-import { startStack } from '@grassline/dev/stack.js';
 import request from 'supertest';
 import { createRoutes } from '../../routes/index.js';
 
@@ -8,34 +7,20 @@ export const routesOf = ({ context }) =>
     .flatMap((router) => router.stack.flatMap(({ route }) => route ?? []))
     .map(({ methods, path }) => `${Object.keys(methods)[0].toUpperCase()} ${path}`);
 
+/** The header that signs a request in, or none for a guest. */
+export const bearer = (member) => (member ? { Authorization: `Bearer ${member.token}` } : {});
+
 /** A supertest agent that calls a server as a member. */
-export const apiFor = ({ address }, { token }) =>
-  request.agent(address).auth(token, { type: 'bearer' });
+export const apiFor = ({ address }, member) => request.agent(address).set(bearer(member));
 
 /** Gives `call('POST /path', body, member?)`, a supertest request. */
 export const callerOn = (getAddress) => (route, body, member) => {
   const [method, path] = route.split(' ');
-  return request(getAddress())
-    [method.toLowerCase()](path)
-    .set(member ? { Authorization: `Bearer ${member.token}` } : {})
-    .send(body);
-};
-
-/** A second API on a stack's database, sharing nothing else but the clock. */
-export const startTwin = async ({ context: { settings }, clock }, options) => {
-  const twin = await startStack({
-    env: { ...settings, PORT: 0 },
-    clock,
-    runsJobs: false,
-    ...options,
-  });
-  return { ...twin, address: `http://127.0.0.1:${twin.port}` };
+  return request(getAddress())[method.toLowerCase()](path).set(bearer(member)).send(body);
 };
 
 export const statusesOf = async (requests) =>
   (await Promise.all(requests)).map(({ status }) => status).sort();
-
-export const times = (count, make) => Array.from({ length: count }, (_, index) => make(index));
 
 export const runJob = ({ context }, name) =>
   Object.values(context.services)

@@ -1,7 +1,7 @@
-import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import http from 'node:http';
 import { text } from 'node:stream/consumers';
+import { startForked } from '@grassline/dev/forked.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, render, screen, waitFor } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
@@ -38,8 +38,8 @@ export const setUpApp = () => {
   let signal;
 
   beforeAll(async () => {
-    server = fork(require.resolve('./apiProcess.js'), [NOW]);
-    Object.assign(api, ...(await once(server, 'message')));
+    server = await startForked(require.resolve('./apiEntry.js'), { now: NOW });
+    Object.assign(api, server.api);
     const realNow = Date.now;
     const aheadMs = Date.parse(NOW) - realNow();
     Date.now = () => realNow() + aheadMs;
@@ -67,10 +67,7 @@ export const setUpApp = () => {
     expect(lines.filter((line) => !line.includes('not wrapped in act'))).toEqual([]);
   });
 
-  afterAll(async () => {
-    server.disconnect();
-    await once(server, 'exit');
-  });
+  afterAll(() => server.stop());
 
   return api;
 };

@@ -1,16 +1,7 @@
-import axios, { AxiosError } from 'axios';
 import { createHttpClient } from '../../services/http/client.js';
 import { saveRecord, selectCatches, syncNow } from '../../store/logbook/index.js';
 import { startPhone } from './phone.js';
-
-const sendForReal = axios.getAdapter('http');
-
-/** Signals: what becomes of a request between a phone and the server. */
-export const ONLINE = sendForReal;
-export const OFFLINE = async (request) => {
-  throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, request);
-};
-export const LOSES_REPLIES = (request) => sendForReal(request).then(() => OFFLINE(request));
+import { OFFLINE, ONLINE } from './signals.js';
 
 const BY_ST_PETE_STATION = { lat: 27.7606, lon: -82.6269 };
 const A_REDFISH = {
