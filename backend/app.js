@@ -19,6 +19,12 @@ const protectiveHeaders = helmet({
   },
 });
 
+const compress = compression();
+
+// Scores are kept gzipped, and merely wrapping so busy a reply would cost a tenth of its rate.
+const compressUnlessPacked = (req, res, next) =>
+  req.path === '/scores' ? next() : compress(req, res, next);
+
 /** @param {import('./runtime.js').Context} context */
 export const createApp = (context) => {
   const { settings, log } = context;
@@ -28,7 +34,7 @@ export const createApp = (context) => {
   app.use(protectiveHeaders);
   // Callers prove themselves with a bearer header, never a cookie, so any origin may call.
   app.use(cors({ exposedHeaders: ['Date', 'Retry-After'], maxAge: PREFLIGHT_CACHE_S }));
-  app.use(compression());
+  app.use(compressUnlessPacked);
 
   app.use(createRoutes(context));
   if (settings.WEB_BUILD_FOLDER) app.use(serveWebBuild(settings.WEB_BUILD_FOLDER));
