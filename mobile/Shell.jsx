@@ -1,9 +1,10 @@
-import { useFonts } from 'expo-font';
+import { loadAsync } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
 import { Platform, useColorScheme } from 'react-native';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import Onboarding from './app/onboarding/index.jsx';
+import { preloadPicture } from './components/onboarding/Picture.jsx';
 import Splash from './components/onboarding/Splash.jsx';
 import CrashGuard from './components/ui/CrashGuard.jsx';
 import TapShield from './components/ui/TapShield.jsx';
@@ -15,6 +16,11 @@ import { SchemeContext } from './hooks/useTheme.js';
 import { keepOfflineCopy } from './services/device/offlineCopy.js';
 import { lazyValue } from './services/lazyValue.js';
 
+// Both are asked for before the first render. A font that fails gives way to the system's.
+const fonts = lazyValue(() => Promise.allSettled([loadAsync(FONT_FILES)]));
+fonts.load();
+preloadPicture('chart');
+
 // Navigation, the store and the chart stay out of the way of the first paint.
 const mainModule = lazyValue(() => import('./app/main.jsx'));
 
@@ -22,9 +28,9 @@ const mainModule = lazyValue(() => import('./app/main.jsx'));
 // because the rules that hold it would load before the first paint.
 const OPENED_BY_MAIL = Platform.OS === 'web' && window.location.pathname === '/sign-in/link';
 
-const LazyMain = (props) => {
+const LazyMain = ({ hasFonts, ...props }) => {
   const main = useLazyValue(mainModule);
-  return main ? <main.default {...props} /> : <Splash />;
+  return main && hasFonts ? <main.default {...props} /> : <Splash />;
 };
 
 /**
@@ -36,7 +42,7 @@ const LazyMain = (props) => {
  */
 const Shell = ({ serverAddress, billing }) => {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const [hasFonts, fontFailure] = useFonts(FONT_FILES);
+  const hasFonts = useLazyValue(fonts) !== null;
   const [preferences, remember] = useStoredPreferences();
   const [wantsAccount, setWantsAccount] = useState(false);
 
@@ -47,7 +53,7 @@ const Shell = ({ serverAddress, billing }) => {
 
   if (OPENED_BY_MAIL && preferences?.isOnboarded === false) remember({ isOnboarded: true });
 
-  const isReady = preferences !== null && (hasFonts || fontFailure !== null);
+  const isReady = preferences !== null && hasFonts;
   useEffect(() => {
     if (isReady) keepOfflineCopy();
   }, [isReady]);
@@ -63,8 +69,9 @@ const Shell = ({ serverAddress, billing }) => {
           {isReady && !preferences.isOnboarded && (
             <Onboarding preferences={preferences} onChange={remember} onFinish={finishOnboarding} />
           )}
-          {isReady && preferences.isOnboarded && (
+          {preferences?.isOnboarded && (
             <LazyMain
+              hasFonts={hasFonts}
               serverAddress={serverAddress}
               billing={billing}
               preferences={preferences}

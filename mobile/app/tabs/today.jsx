@@ -1,6 +1,6 @@
 import { REGIONS } from '@grassline/rules/regions';
 import { formatDate } from '@grassline/rules/time';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import Headline from '../../components/today/Headline.jsx';
@@ -35,6 +35,8 @@ const TodayTab = () => {
   const { width, fontScale } = useWindowDimensions();
   const atlas = useLazyValue(regionAtlases[region]);
   const [isChoosingRegion, setIsChoosingRegion] = useState(false);
+  // The report is most of the work and starts below the fold, so the window is drawn first.
+  const drawsReport = useDeferredValue(true, false);
 
   return (
     <Page
@@ -59,7 +61,7 @@ const TodayTab = () => {
       )}
       {Boolean(report?.headline) && <Headline text={report.headline} />}
       {atlas && <HomeWaters region={region} atlas={atlas} view={forecast?.window} />}
-      {hasPro ? (
+      {drawsReport && hasPro && (
         <FullReport
           region={region}
           date={date}
@@ -67,7 +69,8 @@ const TodayTab = () => {
           forecast={forecast}
           atlas={atlas}
         />
-      ) : (
+      )}
+      {drawsReport && !hasPro && (
         <ReportLock region={region} date={date} window={forecast?.window} />
       )}
       <LastUpdated standing={standing} />

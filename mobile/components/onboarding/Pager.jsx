@@ -1,5 +1,5 @@
 import { useDeferredValue, useImperativeHandle, useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 /**
  * Panels side by side that swipe. Each scrolls by itself when large text makes it tall.
@@ -45,19 +45,23 @@ const Pager = ({ panels, index, widthPt, onIndexChange, ref }) => {
       onScroll={followSwipe}
       onContentSizeChange={() => moveTo(index, false)}
     >
-      {panels.map((panel, i) => (
-        <ScrollView
-          key={i}
-          aria-hidden={i !== index}
-          inert={i !== index}
-          tabIndex={0}
-          alwaysBounceVertical={false}
-          style={{ width: widthPt }}
-          contentContainerStyle={styles.panel}
-        >
-          {(drawsAll || i === index) && panel}
-        </ScrollView>
-      ))}
+      {panels.map((panel, i) =>
+        drawsAll || i === index ? (
+          <ScrollView
+            key={i}
+            aria-hidden={i !== index}
+            inert={i !== index}
+            tabIndex={0}
+            alwaysBounceVertical={false}
+            style={{ width: widthPt }}
+            contentContainerStyle={styles.panel}
+          >
+            {panel}
+          </ScrollView>
+        ) : (
+          <View key={i} style={{ width: widthPt }} />
+        ),
+      )}
     </ScrollView>
   );
 };
