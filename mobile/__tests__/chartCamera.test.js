@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { boxHolds } from '../components/chart/plan/boxes.js';
 import {
+  aheadOf,
   dragBy,
   FARTHEST_M_PER_PT,
   fitCamera,
@@ -71,4 +72,18 @@ test('the scale bar is true and readable at every zoom', () => {
   for (let mPerPt = NEAREST_M_PER_PT; mPerPt <= FARTHEST_M_PER_PT; mPerPt *= 1.05) {
     expect(scaleBarAt(mPerPt).widthPt).toBeGreaterThan(20);
   }
+});
+
+test('a drawing made ahead of a moving camera serves it at once, and for longer', () => {
+  const serves = (drawn, live) => stillServes(drawn, live, SIZE, 90);
+  const shifts = between(-900, 900);
+  const factors = fc.constantFrom(0.3, 1, 3);
+  always(cameras, points, shifts, shifts, factors, (drawn, point, rightPt, downPt, factor) => {
+    const live = zoomAbout(dragBy(drawn, rightPt, downPt), SIZE, point, factor);
+    expect(serves(aheadOf(live, drawn), live)).toBe(true);
+  });
+  always(cameras, (drawn) => {
+    const [live, later] = [95, 245].map((downPt) => dragBy(drawn, 0, downPt));
+    expect([serves(live, later), serves(aheadOf(live, drawn), later)]).toEqual([false, true]);
+  });
 });

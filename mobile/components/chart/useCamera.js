@@ -9,7 +9,7 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { ROAMING_BOX, stillServes } from './plan/camera.js';
+import { aheadOf, ROAMING_BOX, stillServes } from './plan/camera.js';
 
 /** How far a drawing reaches beyond the screen. Android holds each Svg as one bitmap of this size. */
 export const MARGIN_PT = 110;
@@ -18,6 +18,8 @@ export const MARGIN_PT = 110;
 const HEAD_START_PT = 20;
 const REST_MS = 120;
 const GLIDE = { duration: 260, easing: Easing.out(Easing.cubic) };
+
+const movedTo = (camera) => (was) => (isEqual(was, camera) ? was : camera);
 
 const useLiveCamera = (start) => {
   const x = useSharedValue(start.x);
@@ -80,19 +82,20 @@ export const useCamera = (start, size) => {
 
   const follow = useCallback(
     ({ isHeld, ...camera }) => {
-      const moved = (was) => (isEqual(was, camera) ? was : camera);
-      const draw = () => {
-        latestDrawn.current = camera;
-        setDrawn(moved);
+      const drawFor = (wanted) => {
+        latestDrawn.current = wanted;
+        setDrawn(movedTo(wanted));
       };
-      if (!stillServes(latestDrawn.current, camera, size, MARGIN_PT - HEAD_START_PT)) draw();
+      if (!stillServes(latestDrawn.current, camera, size, MARGIN_PT - HEAD_START_PT)) {
+        drawFor(aheadOf(camera, latestDrawn.current));
+      }
 
       // Under a finger, one slow frame would pass for a rest, whose drawing would slow the next.
       clearTimeout(restTimer.current);
       if (isHeld) return;
       restTimer.current = setTimeout(() => {
-        draw();
-        setResting(moved);
+        drawFor(camera);
+        setResting(movedTo(camera));
       }, REST_MS);
     },
     [size],

@@ -16,6 +16,9 @@ export const ROAMING_BOX = projectBounds([-83.2, 25.77, -81.33, 28.29]);
 // A drawing is stretched while the fingers move, and is too blurred to keep beyond this.
 const GREATEST_STRETCH = 2;
 
+const LEAD_PT = 70;
+const LEAD_OUTWARDS = 1.25;
+
 export const clamp = (value, least, most) => {
   'worklet';
   return Math.min(Math.max(value, least), most);
@@ -90,3 +93,12 @@ export const fitCamera = (box, size, { top, bottom }) => {
 export const stillServes = (drawn, live, size, marginPt) =>
   boxSurrounds(boxInView(drawn, size, marginPt), boxInView(live, size, 0)) &&
   drawn.mPerPt / live.mPerPt <= GREATEST_STRETCH;
+
+/** Where to draw for a camera that has outrun its drawing: further along its way, to last longer. */
+export const aheadOf = (live, drawn) => {
+  if (live.mPerPt < drawn.mPerPt) return live;
+  if (live.mPerPt > drawn.mPerPt) return { ...live, mPerPt: live.mPerPt * LEAD_OUTWARDS };
+  const leadM = LEAD_PT * live.mPerPt;
+  const along = (axis) => live[axis] + clamp(live[axis] - drawn[axis], -leadM, leadM);
+  return { ...live, x: along('x'), y: along('y') };
+};

@@ -12,6 +12,7 @@ const TRACINGS = [
   { fromMPerPt: 100, toleranceM: 80, wideningM: 115 },
   { fromMPerPt: 55, toleranceM: 40, wideningM: 55 },
   { fromMPerPt: 20, toleranceM: 14, wideningM: 0 },
+  { fromMPerPt: 12, toleranceM: 8, wideningM: 0 },
   { fromMPerPt: 0, toleranceM: 2, wideningM: 0 },
 ];
 
