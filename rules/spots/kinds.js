@@ -10,6 +10,10 @@ export const SPOT_TYPES = {
 
 export const HABITAT_KINDS = ['seagrass', 'oyster', 'artificial_reef'];
 
+const STRUCTURE_TYPES = ['bridge', 'pier', 'jetty', 'reef'];
+
+export const isStructure = (spot) => STRUCTURE_TYPES.includes(spot.type);
+
 /**
  * Whether a spot suits the way an angler fishes. Boats keep clear of the lines around a pier
  * that is open to anglers, but fish a bridge or a park's shoreline like any other water.

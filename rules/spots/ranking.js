@@ -1,9 +1,8 @@
 import { distanceM } from '../geometry/index.js';
 import { dateOf } from '../time/index.js';
-import { isRecommended } from './kinds.js';
+import { isRecommended, isStructure } from './kinds.js';
 import { shelterOf } from './shelter.js';
 
-const STRUCTURE_TYPES = ['bridge', 'pier', 'jetty', 'reef'];
 const FULL_OYSTER_ACRES = 5;
 const SPREAD_M = 3000;
 
@@ -11,7 +10,7 @@ const SPREAD_M = 3000;
 const coverOf = (spot) =>
   (spot.grass_pct ?? 0) / 100 +
   Math.min(1, (spot.oyster_acres ?? 0) / FULL_OYSTER_ACRES) +
-  (STRUCTURE_TYPES.includes(spot.type) ? 1 : 0);
+  (isStructure(spot) ? 1 : 0);
 
 const bestFirst = (a, b) =>
   b.score - a.score ||

@@ -1,5 +1,5 @@
 import { regionAt } from '@grassline/rules/regions';
-import { formatFeet } from '@grassline/rules/wording';
+import { formatFeet, NOT_RECORDED } from '@grassline/rules/wording';
 import ListRow from '../../components/ui/ListRow.jsx';
 import Notice from '../../components/ui/Notice.jsx';
 import Sheet from '../../components/ui/Sheet.jsx';
@@ -36,12 +36,12 @@ const Reef = ({ reef, onOpenSpot }) => {
       <ListRow
         icon="arrow-down-outline"
         title="Depth"
-        value={reef.depth_ft === null ? 'Not recorded' : formatFeet(reef.depth_ft, 0)}
+        value={reef.depth_ft === null ? NOT_RECORDED : formatFeet(reef.depth_ft, 0)}
       />
       <ListRow
         icon="construct-outline"
         title="Last added to"
-        value={String(reef.last_deployed_year ?? 'Not recorded')}
+        value={String(reef.last_deployed_year ?? NOT_RECORDED)}
       />
       <ListRow icon="navigate-outline" title="Position" detail={formatPosition(reef)} />
       {spot?.type === 'reef' && (

@@ -1,3 +1,4 @@
+import { formatYears } from '@grassline/rules/wording';
 import surveys from '@grassline/chart/generated/surveys.json' with { type: 'json' };
 
 /**
@@ -32,7 +33,7 @@ export const NO_SURVEY = 'No survey data in this build';
 export const describeLayer = (layer, region, survey = surveys[layer]) => {
   if (!survey) return LAYERS[layer].hint;
   if (survey.unsurveyed_regions.includes(region)) return NO_SURVEY;
-  const shown = `${LAYERS[layer].shown[survey.origin]}, ${[...new Set(survey.survey_years)].join('–')}`;
+  const shown = `${LAYERS[layer].shown[survey.origin]}, ${formatYears(survey.survey_years)}`;
   return survey.partly_surveyed_regions.includes(region)
     ? `${shown}, part of this region only`
     : shown;

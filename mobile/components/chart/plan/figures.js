@@ -1,3 +1,4 @@
+import { isStructure } from '@grassline/rules/spots';
 import { boxesOverlap, cellOf } from './boxes.js';
 
 /**
@@ -16,9 +17,8 @@ export const MOST_MARKERS = 250;
 
 const LEAST_CELL_PT = 10;
 const CELL_GROWTH = 1.4;
-const BUILT_TYPES = ['bridge', 'pier', 'jetty', 'reef'];
 
-const isBuilt = ({ spot }) => BUILT_TYPES.includes(spot.type);
+const isBuilt = ({ spot }) => isStructure(spot);
 
 /** Markers grow as the chart empties, whether by zooming in or by a filter. */
 const markerRadiusPt = (spotsInView) => {

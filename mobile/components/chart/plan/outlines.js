@@ -90,6 +90,6 @@ const traceOutline = ({ geometry, properties }) => {
  * A spot or closed water on the drawing plane. It is traced from the very feature that taps and
  * catches are matched against, once, and written as a path for each range of zoom when first seen in it.
  *
- * @returns {{ anchor: object, box: number[], spanM: number, pathAt: (level: number) => string }}
+ * @returns {{ anchor: object, box: number[], spanM: number, pathAt: (mPerPt: number) => string }}
  */
 export const outlineOf = weakMapMemoize(traceOutline);
