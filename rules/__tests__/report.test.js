@@ -191,7 +191,8 @@ describe('a year of reports in any weather', () => {
         report.lure_advice.every(({ species }) => report.species.includes(species)),
       'daylight window': report.daylight_window
         ? !during(report.daylight_window, station.daylight).includes('night') &&
-          Date.parse(report.daylight_window.start) >= nowMs
+          Date.parse(report.daylight_window.start) >= nowMs &&
+          Date.parse(report.daylight_window.end) <= Date.parse(report.sky.sunset) + HOUR_MS / 2
         : !inWindow(station.daylight).includes('night'),
       'hours left':
         Date.parse(window.end) <= nowMs

@@ -48,11 +48,17 @@ export const writeReportBody = (facts) => {
 
 const otherWindows = (facts, window, nowMs) => {
   const isLeft = (slot) => Date.parse(facts.day.hours[slot]) + HOUR_MS > nowMs;
-  const isLit = (slot) => facts.sky.lights[slot] !== 'night';
-  const isLitAndLeft = (slot) => isLit(slot) && isLeft(slot);
+  const isAtNight = window.slots.some((slot) => facts.sky.lights[slot] === 'night');
+  // Dusk will not do, since its last slot can end an hour and a half after sunset.
+  const isSunUp = (slot) => {
+    const middleMs = Date.parse(facts.day.hours[slot]) + HOUR_MS / 2;
+    return middleMs >= facts.sky.sunriseMs && middleMs <= facts.sky.sunsetMs;
+  };
   return {
     remaining_window: window.slots.some(isLeft) ? null : bestWindowOf(facts, isLeft),
-    daylight_window: window.slots.every(isLit) ? null : bestWindowOf(facts, isLitAndLeft),
+    daylight_window: isAtNight
+      ? bestWindowOf(facts, (slot) => isSunUp(slot) && isLeft(slot))
+      : null,
   };
 };
 
