@@ -12,10 +12,12 @@ const skyFacts = (station, slotsMs) => {
   const nearby = skyEvents(station, startMs, endMs);
   const events = nearby.filter(({ atMs }) => atMs >= startMs && atMs < endMs);
   const timeOf = (wanted) => events.find(({ kind }) => kind === wanted).atMs;
+  const [sunriseMs, sunsetMs] = ['sunrise', 'sunset'].map(timeOf);
   return {
     events,
-    sunriseMs: timeOf('sunrise'),
-    sunsetMs: timeOf('sunset'),
+    sunriseMs,
+    sunsetMs,
+    isSunUp: (atMs, spareMs = 0) => atMs >= sunriseMs - spareMs && atMs <= sunsetMs + spareMs,
     lights: slotsMs.map((slotMs) => lightAt(nearby, slotMs + HOUR_MS / 2)),
     moon: moonAt((startMs + endMs) / 2),
   };

@@ -50,10 +50,7 @@ const otherWindows = (facts, window, nowMs) => {
   const isLeft = (slot) => Date.parse(facts.day.hours[slot]) + HOUR_MS > nowMs;
   const isAtNight = window.slots.some((slot) => facts.sky.lights[slot] === 'night');
   // Dusk will not do, since its last slot can end an hour and a half after sunset.
-  const isSunUp = (slot) => {
-    const middleMs = Date.parse(facts.day.hours[slot]) + HOUR_MS / 2;
-    return middleMs >= facts.sky.sunriseMs && middleMs <= facts.sky.sunsetMs;
-  };
+  const isSunUp = (slot) => facts.sky.isSunUp(Date.parse(facts.day.hours[slot]) + HOUR_MS / 2);
   return {
     remaining_window: window.slots.some(isLeft) ? null : bestWindowOf(facts, isLeft),
     daylight_window: isAtNight

@@ -20,14 +20,14 @@ export const tideFacts = (tideTable, stationId, { slotsMs, sky }) => {
   const hours = slotsMs.map((atMs) => ({ atMs: atMs + HOUR_MS / 2, ...tideDuring(curve, atMs) }));
   const [lowFt, highFt] = extent(pointsBetween(curve, startMs, endMs), (point) => point.heightFt);
 
-  const isLit = ({ atMs }, spareMs) =>
-    atMs >= sky.sunriseMs - spareMs && atMs <= sky.sunsetMs + spareMs;
   const isVeryLow = (turn) => turn.kind === 'low' && turn.heightFt <= VERY_LOW_FT;
   const rateOf = (hour) => hour.rateFtPerHour;
   const peakRate = max(hours, rateOf);
   const isWeak = peakRate < WEAK_DAY_FT_PER_HOUR;
   const isRunning = (hour) => hour.phase !== 'slack' && rateOf(hour) >= TIDE_FT_PER_HOUR.weak;
-  const daylightRuns = isWeak ? [] : hours.filter((hour) => isRunning(hour) && isLit(hour, 0));
+  const daylightRuns = isWeak
+    ? []
+    : hours.filter((hour) => isRunning(hour) && sky.isSunUp(hour.atMs));
 
   return {
     station: tideTable.station(stationId),
@@ -42,6 +42,6 @@ export const tideFacts = (tideTable, stationId, { slotsMs, sky }) => {
     /** The fastest hour of daylight, unless it or the whole day is weak. */
     bestRun: greatest(daylightRuns, rateOf) ?? null,
     /** A low that leaves the flats thin for some of the daylight. */
-    veryLow: turns.find((turn) => isVeryLow(turn) && isLit(turn, THIN_WATER_MS)) ?? null,
+    veryLow: turns.find((turn) => isVeryLow(turn) && sky.isSunUp(turn.atMs, THIN_WATER_MS)) ?? null,
   };
 };
