@@ -20,11 +20,11 @@ import { toIso } from '@grassline/rules/time';
 import pg from 'pg';
 import request from 'supertest';
 import { createScratchDatabase, ensureDatabase } from '../database.js';
+import { startServerProcess } from '../server-process.js';
 import { DEVELOPMENT_ENV } from '../stack.js';
 import { startMailStandIn } from '../stand-ins/mail/index.js';
 import { startWeatherStandIn } from '../stand-ins/weather/index.js';
 import { startDatabaseProxy } from './support/databaseProxy.js';
-import { startServerProcess } from './support/serverProcess.js';
 
 let database;
 let sql;
@@ -52,7 +52,7 @@ beforeAll(async () => {
     HOST: '127.0.0.1',
     PORT: 0,
   };
-  servers = await Promise.all([env, env].map(startServerProcess));
+  servers = await Promise.all([startServerProcess(env), startServerProcess(env)]);
 });
 
 afterAll(async () => {
